@@ -1,0 +1,90 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import reactNative from 'eslint-plugin-react-native';
+import importSort from 'eslint-plugin-simple-import-sort';
+import globals from 'globals';
+
+const forbidImports = (files, message, group) => ({
+  files,
+  ignores: ['**/*.test.js'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+const asyncStorage = '@react-native-async-storage/*';
+
+export default [
+  { ignores: ['app/dist/', '**/.expo/', 'test-results/'] },
+  js.configs.recommended,
+  {
+    plugins: { 'simple-import-sort': importSort },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+      eqeqeq: ['error', 'smart'],
+    },
+  },
+  {
+    files: ['*.js', '{backend,bench,bin,e2e,scripts}/**', 'domain/**/*.test.js', 'app/*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['{bench,e2e}/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['app/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        ...globals['shared-node-browser'],
+        ...globals.commonjs,
+        process: 'readonly',
+        requestAnimationFrame: 'readonly',
+      },
+    },
+    settings: { react: { version: '19' } },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-native/no-unused-styles': 'error',
+      'react-native/no-color-literals': 'error',
+      'react-native/no-raw-text': [
+        'error',
+        { skip: ['SvgText', 'ChartText', 'Heading', 'Notice'] },
+      ],
+      'no-console': 'error',
+    },
+  },
+  { files: ['app/**/*.web.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['app/**/*.test.js', 'app/testing/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+
+  // Imports run one way: screen → store → domain.
+  forbidImports(['domain/**'], 'The rules know nothing of React, I/O, the app or the server.', [
+    'react*',
+    'expo*',
+    'node:*',
+    '**/app/**',
+    '**/backend/**',
+  ]),
+  forbidImports(['backend/**'], 'The server shares only domain/ with the app.', [
+    '**/app/src/**',
+    '@dog-app/*',
+  ]),
+  forbidImports(
+    ['app/src/{screens,components,hooks,navigation}/**'],
+    'Screens reach storage and the server through a store.',
+    [asyncStorage, 'axios', '**/api/**', '**/storage/**'],
+  ),
+  forbidImports(
+    ['app/src/{store,services,api}/**'],
+    'Stores and services know nothing of screens.',
+    ['**/screens/**', '**/components/**', '**/navigation/**', '**/hooks/**'],
+  ),
+];
