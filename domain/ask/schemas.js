@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+
+import { BASE_CURRENCY, currencies } from '../money/currencies.js';
+import * as choices from '../records/choices.js';
+import * as field from '../records/fields.js';
+import { LIMITS } from '../records/limits.js';
+import { dogSchema, profileSchema, reminderSchema } from '../records/schemas.js';
+
+/** Answers that a free account gets in a calendar month. */
+export const FREE_QUESTIONS_PER_MONTH = 3;
+
+/** The most items in any list of a dog's summary. */
+export const SUMMARY_LIST_LENGTH = 12;
+
+/** The spans over which a summary totals spending, with the words that an answer uses for them. */
+export const SPENDING_PERIODS = {
+  thisMonth: 'this month',
+  lastMonth: 'last month',
+  thisYear: 'this year',
+  lastYear: 'last year',
+  allTime: 'in all',
+};
+
+const listOf = (item, most = SUMMARY_LIST_LENGTH) =>
+  v.optional(v.pipe(v.array(item), v.maxLength(most)), () => []);
+
+const count = v.optional(field.wholeBetween(0, LIMITS.entries), 0);
+
+// A health entry travels without its dose and its notes.
+const treatment = v.object({
+  title: field.name('Enter a title.'),
+  date: field.day,
+  nextDue: field.orNull(field.day),
+});
+
+const totalsByCategory = v.record(
+  field.oneOf(choices.EXPENSE_CATEGORIES),
+  field.between(0, LIMITS.amount * LIMITS.entries),
+);
+
+/** What the app tells the server about a dog. Health lists run newest first, reminders soonest first. */
+export const dogRecordSchema = v.object({
+  ...v.partial(v.omit(dogSchema, ['id', 'createdAt'])).entries,
+  currency: v.optional(field.oneOf(currencies), BASE_CURRENCY),
+  weightUnit: v.optional(field.oneOf(choices.WEIGHT_UNITS), 'kg'),
+  vaccinations: listOf(treatment),
+  medications: listOf(treatment),
+  vetVisits: listOf(treatment),
+  weights: listOf(v.object({ date: field.day, weightKg: field.between(0.5, 120) })),
+  reminders: listOf(v.pick(reminderSchema, ['kind', 'title', 'dueAt', 'repeat'])),
+  spending: v.optional(v.record(field.oneOf(SPENDING_PERIODS), totalsByCategory), () => ({})),
+  streak: count,
+  bestStreak: count,
+  sessionCount: count,
+  lastSessionDate: field.orNull(field.day),
+  masteredSkillIds: listOf(field.id, 50),
+  nextSkillId: field.orNull(field.id),
+});
+
+/** The words of a question. */
+export const questionTextSchema = v.pipe(
+  field.text(LIMITS.questionLength),
+  v.nonEmpty('Type a question.'),
+);
+
+/** The body of `POST /ask`. `today` is the owner's calendar day, which may not be the server's. */
+export const askRequestSchema = v.object({
+  dogId: field.orNull(field.id),
+  text: questionTextSchema,
+  profile: field.orNull(v.omit(profileSchema, ['id', 'updatedAt'])),
+  dogRecord: field.orNull(dogRecordSchema),
+  today: v.optional(field.day),
+});
