@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { shiftDay } from '../calendar/days.js';
+import { outstandingDueDates } from './dueDates.js';
+import { MOST_TREND_POINTS, weightTrend } from './trend.js';
+import { describeWeightChange, formatWeight, fromKilograms, toKilograms } from './weight.js';
+
+const weighing = (date, weightKg) => ({
+  id: date,
+  type: 'weight',
+  title: 'Weight',
+  date,
+  weightKg,
+});
+const jab = (title, date, nextDue = null) => ({ type: 'vaccination', title, date, nextDue });
+
+test('a weight reads in either unit', () => {
+  assert.equal(formatWeight(4.5, 'kg'), '4.5 kg');
+  assert.equal(formatWeight(4.5, 'lb'), '9.92 lb');
+  assert.equal(toKilograms(10, 'lb'), 4.536);
+});
+
+test('a weight typed to two decimals is shown as it was typed', () => {
+  const typed = fc.integer({ min: 50, max: 26_450 }).map((hundredths) => hundredths / 100);
+  fc.assert(
+    fc.property(typed, fc.constantFrom('kg', 'lb'), (value, unit) => {
+      assert.equal(fromKilograms(toKilograms(value, unit), unit), value);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a change names its direction and size', () => {
+  assert.equal(describeWeightChange(4.1, 4.4, 'kg'), 'Up 0.3 kg');
+  assert.equal(describeWeightChange(4.536, 4.082, 'lb'), 'Down 1 lb');
+  assert.equal(describeWeightChange(4.501, 4.5, 'kg'), 'No change');
+});
+
+test('one weighing is no trend', () => {
+  const entries = [weighing('2027-01-01', 4), jab('Rabies', '2027-01-02')];
+  assert.deepEqual(weightTrend(entries), { count: 1, points: [] });
+});
+
+test('weighings are drawn in date order on real time', () => {
+  const trend = weightTrend(['03-12', '01-01', '01-08'].map((day) => weighing(`2027-${day}`, 4)));
+  assert.deepEqual(
+    trend.points.map(({ x }) => x),
+    [0, 0.1, 1],
+  );
+  assert.equal(trend.previous.date, '2027-01-08');
+  assert.equal(trend.latest.date, '2027-03-12');
+});
+
+test('two weighings on one day stand in the middle', () => {
+  const { points } = weightTrend([weighing('2027-01-01', 4), weighing('2027-01-01', 5)]);
+  assert.deepEqual(
+    points.map(({ x }) => x),
+    [0.5, 0.5],
+  );
+});
+
+test('a long history keeps its ends and extremes within a fixed number of points', () => {
+  const history = fc.array(fc.integer({ min: 1, max: 120 }), {
+    minLength: 2,
+    maxLength: 400,
+    size: 'max',
+  });
+  fc.assert(
+    fc.property(history, (weights) => {
+      const entries = weights.map((kg, index) => weighing(shiftDay('2020-01-01', index), kg));
+      const { points, count } = weightTrend(entries);
+      const drawn = points.map(({ weightKg }) => weightKg);
+      assert.equal(count, weights.length);
+      assert.ok(points.length <= MOST_TREND_POINTS);
+      assert.deepEqual([points[0].x, points.at(-1).x], [0, 1]);
+      assert.equal(Math.min(...drawn), Math.min(...weights));
+      assert.equal(Math.max(...drawn), Math.max(...weights));
+    }),
+    { seed: 1, numRuns: 40 },
+  );
+});
+
+test('a later entry with the same title supersedes a due date', () => {
+  const rabies = jab('rabies  booster', '2027-01-05', '2030-01-05');
+  const worming = jab('Worming', '2026-12-01', '2027-03-01');
+  const entries = [
+    jab('Rabies booster', '2026-01-01', '2027-01-01'),
+    rabies,
+    jab('Kennel cough', '2026-06-01', '2027-06-01'),
+    jab('Kennel cough', '2026-12-01'),
+    worming,
+    jab('Worming', '2026-12-01'),
+  ];
+  assert.deepEqual(outstandingDueDates(entries), [worming, rabies]);
+  assert.deepEqual(outstandingDueDates(entries.reverse()), [worming, rabies]);
+});

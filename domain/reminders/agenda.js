@@ -1,0 +1,10 @@
+/** Whether a reminder's time has come and it is not done. */
+export const isOverdue = (reminder, now) => !reminder.done && reminder.dueAt <= now;
+
+const soonestFirst = (a, b) => (a.dueAt < b.dueAt ? -1 : a.dueAt > b.dueAt ? 1 : 0);
+
+/** Reminders as they are listed: overdue, then upcoming, each by its time; then done, latest first. */
+export function orderReminders(reminders) {
+  const sorted = [...reminders].sort(soonestFirst);
+  return [...sorted.filter(({ done }) => !done), ...sorted.filter(({ done }) => done).reverse()];
+}

@@ -1,0 +1,83 @@
+import { dayNumber } from '../calendar/days.js';
+import { intendedDate, occurrence, occurrencesPassed } from './recurrence.js';
+import { dayOf, timeOf } from './wallClock.js';
+
+// An alert is one request to the phone: `{ id, reminderId, at, repeat }`, first sounding at `at`.
+// A phone's repeating alert never runs out, but it has no start date and no rule for short months.
+
+/** The most alerts to have pending across all dogs. iOS keeps 64. */
+export const MOST_ALERTS = 60;
+
+// Places kept for reminders' next alerts, so that one daily reminder cannot crowd out a booster.
+const PLACES_FOR_NEXT_ALERTS = 40;
+
+// What a repeating alert matches besides the time of day.
+const PATTERNS = {
+  none: dayOf,
+  daily: () => '',
+  weekly: (at) => dayNumber(dayOf(at)) % 7,
+  monthly: (at) => at.slice(8, 10),
+  yearly: (at) => at.slice(5, 10),
+};
+
+// A series that one repeating alert cannot follow is split: a daily one by weekday, a monthly one by month.
+const SPLIT_INTO = { daily: 'weekly', monthly: 'yearly' };
+
+const alertFor = (reminder, at, repeat) => ({
+  id: [reminder.id, repeat, PATTERNS[repeat](at), timeOf(at)].join('/'),
+  reminderId: reminder.id,
+  at,
+  repeat,
+});
+
+/** Whether an alert repeating from `at` would sound on the reminder's occurrences and no others. */
+function canRepeat(reminder, at, repeat, now) {
+  const byDate = repeat === 'monthly' || (repeat === 'yearly' && at.slice(5, 7) === '02');
+  if (byDate && intendedDate(reminder) > 28) return false;
+  return occurrence({ dueAt: at, repeat }, -1) <= now;
+}
+
+/** A reminder's alerts, soonest first. Those of a series that needs dated alerts never end. */
+function* alertsOf(reminder, now) {
+  if (reminder.done) return;
+  if (reminder.repeat === 'none') {
+    if (reminder.dueAt > now) yield alertFor(reminder, reminder.dueAt, 'none');
+    return;
+  }
+
+  const passed = occurrencesPassed(reminder, now);
+  const next = occurrence(reminder, passed);
+  if (canRepeat(reminder, next, reminder.repeat, now)) {
+    yield alertFor(reminder, next, reminder.repeat);
+    return;
+  }
+
+  const part = SPLIT_INTO[reminder.repeat];
+  const repeating = new Set();
+  for (let count = passed; ; count += 1) {
+    const at = occurrence(reminder, count);
+    if (part && repeating.has(PATTERNS[part](at))) continue;
+    const repeats = part && canRepeat(reminder, at, part, now);
+    if (repeats) repeating.add(PATTERNS[part](at));
+    yield alertFor(reminder, at, repeats ? part : 'none');
+  }
+}
+
+const soonestFirst = ({ alert: a }, { alert: b }) => (a.at + a.id < b.at + b.id ? -1 : 1);
+
+/** The alerts to have pending at the wall time `now`. An alert keeps its id from one plan to the next. */
+export function planAlerts(reminders, now) {
+  const planned = [];
+  const advance = (later) => ({ later, alert: later.next().value });
+  const inOrder = (queues) => queues.filter(({ alert }) => alert).sort(soonestFirst);
+
+  let queues = inOrder(reminders.map((reminder) => advance(alertsOf(reminder, now))));
+  queues = queues.slice(0, MOST_ALERTS);
+  for (let taking = PLACES_FOR_NEXT_ALERTS; queues.length > 0; taking = 1) {
+    const taken = queues.splice(0, taking);
+    planned.push(...taken.map(({ alert }) => alert));
+    if (planned.length === MOST_ALERTS) break;
+    queues = inOrder([...queues, ...taken.map(({ later }) => advance(later))]);
+  }
+  return planned;
+}

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { daysBetween, shiftDay } from '../calendar/days.js';
+import { MOST_ALERTS, planAlerts } from './alertPlan.js';
+import { occurrence, reminderTiming } from './recurrence.js';
+import { dayOf, timeOf } from './wallClock.js';
+
+const NOW = '2027-01-06T12:00';
+const reminder = (repeat, dueAt, id = repeat) => ({ id, ...reminderTiming({ repeat, dueAt }) });
+const shapes = (alerts) => alerts.map(({ repeat, at }) => `${repeat} ${at}`);
+
+// How a phone reads an alert: by matching the calendar, from the moment it is scheduled.
+const SOUNDS_ON = {
+  none: (day, first) => day === first,
+  daily: () => true,
+  weekly: (day, first) => daysBetween(first, day) % 7 === 0,
+  monthly: (day, first) => day.slice(8) === first.slice(8),
+  yearly: (day, first) => day.slice(5) === first.slice(5),
+};
+
+function soundings(alerts, now, days) {
+  return Array.from({ length: days }, (_, count) => shiftDay(dayOf(now), count))
+    .flatMap((day) =>
+      alerts
+        .filter(({ repeat, at }) => SOUNDS_ON[repeat](day, dayOf(at)))
+        .map(({ at }) => `${day}T${timeOf(at)}`),
+    )
+    .filter((at) => at > now);
+}
+
+test('only a future, unfinished single reminder has an alert', () => {
+  const reminders = [
+    reminder('none', '2027-01-06T12:02', 'soon'),
+    reminder('none', NOW, 'due'),
+    { ...reminder('none', '2027-01-07T12:00', 'finished'), done: true },
+  ];
+  assert.deepEqual(shapes(planAlerts(reminders, NOW)), ['none 2027-01-06T12:02']);
+});
+
+test('a running series is one repeating alert, with the same id at every launch', () => {
+  const weekly = [reminder('weekly', '2027-01-08T09:00')];
+  const [first, later] = [NOW, '2027-03-01T00:00'].map((now) => planAlerts(weekly, now));
+  assert.deepEqual(shapes(first), ['weekly 2027-01-08T09:00']);
+  assert.deepEqual(shapes(later), ['weekly 2027-03-05T09:00']);
+  assert.equal(first[0].id, later[0].id);
+});
+
+test('a daily reminder done early is silent today, then sounds daily for a year unopened', () => {
+  const alerts = planAlerts([reminder('daily', '2027-01-07T18:00')], NOW);
+  const heard = soundings(alerts, NOW, 366);
+  assert.equal(heard[0], '2027-01-07T18:00');
+  assert.equal(heard.length, 365);
+});
+
+test('monthly on the 31st sounds on every month’s last day, leap years too', () => {
+  const heard = soundings(planAlerts([reminder('monthly', '2027-01-31T09:00')], NOW), NOW, 3652);
+  assert.equal(heard.length, 120);
+  assert.ok(heard.every((at) => shiftDay(dayOf(at), 1).endsWith('-01')));
+});
+
+test('past the cap, the soonest alerts are kept', () => {
+  const reminders = Array.from({ length: 200 }, (_, index) =>
+    reminder('none', `${shiftDay('2027-08-01', -index)}T09:00`, `visit${index}`),
+  );
+  assert.deepEqual(
+    planAlerts(reminders, NOW).map(({ reminderId }) => reminderId),
+    reminders
+      .slice(-MOST_ALERTS)
+      .reverse()
+      .map(({ id }) => id),
+  );
+});
+
+test('a series of dated alerts leaves room for a distant booster', () => {
+  const reminders = [reminder('daily', '2027-02-01T09:00'), reminder('none', '2029-01-01T09:00')];
+  const alerts = planAlerts(reminders, NOW);
+  assert.equal(alerts.length, MOST_ALERTS);
+  assert.ok(shapes(alerts).includes('none 2029-01-01T09:00'));
+});
+
+test('alerts never sound off schedule or twice, and miss none of the next sixty', () => {
+  const wallTime = (days) =>
+    fc
+      .tuple(fc.integer({ min: 0, max: days }), fc.constantFrom('00:00', '09:00', '23:59'))
+      .map(([count, time]) => `${shiftDay('2028-01-20', count)}T${time}`);
+  const repeats = fc.constantFrom('daily', 'weekly', 'monthly', 'yearly');
+  fc.assert(
+    fc.property(repeats, wallTime(75), wallTime(75), (repeat, dueAt, now) => {
+      const series = reminder(repeat, dueAt);
+      const alerts = planAlerts([series], now);
+      const end = shiftDay(dayOf(now), 500);
+      const expected = Array.from({ length: 600 }, (_, count) => occurrence(series, count)).filter(
+        (at) => at > now && at < end,
+      );
+      const heard = soundings(alerts, now, 500);
+      assert.deepEqual(heard.slice(0, MOST_ALERTS), expected.slice(0, MOST_ALERTS));
+      assert.ok(heard.every((at) => expected.includes(at)));
+      assert.equal(new Set(alerts.map(({ id }) => id)).size, alerts.length);
+    }),
+    { seed: 1, numRuns: 150 },
+  );
+});
