@@ -1,0 +1,63 @@
+import { REMINDER_KINDS } from '@dog-app/domain/records/choices';
+import { isOverdue } from '@dog-app/domain/reminders/agenda';
+import { planAlerts } from '@dog-app/domain/reminders/alertPlan';
+import { localInstant, localWallTime } from '@dog-app/domain/reminders/wallClock';
+
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+// A dated alert is a fixed instant, so it changes with the time zone.
+const fingerprintOf = ({ title, body, repeat, at }) =>
+  JSON.stringify([title, body, repeat === 'none' && localInstant(at)]);
+
+/**
+ * A function that brings `notifier` in step with the `{ reminders, dogs }` that `readRecords`
+ * gives. Calls run one after another, each on the records as they then are.
+ */
+export function createAlertSync(notifier, readRecords) {
+  // Empty at launch, so every alert is set again: a forced stop on Android drops the alarms
+  // but leaves them listed.
+  const fingerprints = new Map();
+
+  async function sync() {
+    const [pending, shown, permission] = await Promise.all([
+      notifier.pending(),
+      notifier.shown(),
+      notifier.permissionStatus(),
+    ]);
+    const now = localWallTime(new Date());
+    const records = readRecords();
+    const dogs = byId(records.dogs);
+    const reminders = byId(records.reminders.filter(({ dogId }) => dogs.has(dogId)));
+
+    const withWords = (alert) => {
+      const { title, kind, dogId } = reminders.get(alert.reminderId);
+      const body = `${REMINDER_KINDS[kind]} reminder for ${dogs.get(dogId).name}`;
+      return { ...alert, dogId, title, body };
+    };
+    const canArrive = permission === 'granted' || !notifier.needsPermission;
+    const planned = byId(canArrive ? planAlerts([...reminders.values()], now).map(withWords) : []);
+
+    const isStillDue = ({ reminderId }) =>
+      reminders.has(reminderId) && isOverdue(reminders.get(reminderId), now);
+    // Android's inexact alarms and a sleeping browser tab deliver late. Those are left to arrive.
+    const isLate = (alert) => alert.repeat === 'none' && alert.at <= now && isStillDue(alert);
+
+    // Cancelling comes first, to stay under the phone's cap.
+    for (const alert of pending) {
+      if (!planned.has(alert.id) && !isLate(alert)) await notifier.cancel(alert.id);
+    }
+    for (const alert of shown) {
+      if (!isStillDue(alert)) await notifier.dismiss(alert.id);
+    }
+    const waiting = byId(pending);
+    for (const [id, alert] of planned) {
+      const fingerprint = fingerprintOf(alert);
+      if (waiting.has(id) && fingerprints.get(id) === fingerprint) continue;
+      await notifier.schedule(alert);
+      fingerprints.set(id, fingerprint);
+    }
+  }
+
+  let latest = Promise.resolve();
+  return () => (latest = latest.then(sync, sync));
+}

@@ -1,0 +1,140 @@
+import { markDone, reminderTiming } from '@dog-app/domain/reminders/recurrence';
+import { localInstant, localWallTime } from '@dog-app/domain/reminders/wallClock';
+
+import { phone } from '../../../testing/fakeExpoNotifications';
+import { createAlertSync } from './alertSync';
+import { createMemoryNotifier } from './memoryNotifier';
+import { createPhoneNotifier } from './phoneNotifier';
+
+jest.mock('expo-notifications', () => require('../../../testing/fakeExpoNotifications'));
+
+const NOW = '2027-01-06T12:00';
+const REX = { id: 'rex', name: 'Rex' };
+
+const reminder = (title, repeat, dueAt) => ({
+  id: title,
+  dogId: REX.id,
+  kind: 'medication',
+  title,
+  ...reminderTiming({ repeat, dueAt }),
+});
+
+let records;
+const launch = (notifier = createPhoneNotifier()) => createAlertSync(notifier, () => records);
+const keep = (...reminders) => (records = { dogs: [REX], reminders });
+
+async function arrivalsUntil(wallTime) {
+  await phone.waitUntil(localInstant(wallTime));
+  return phone.arrivals().map(({ at }) => localWallTime(at));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: localInstant(NOW) });
+  phone.reset({ permission: 'granted' });
+});
+afterEach(() => jest.useRealTimers());
+
+test('three launches and an edit leave one alert each week', async () => {
+  keep(reminder('Bath', 'weekly', '2027-01-10T09:00'));
+  for (let count = 0; count < 3; count += 1) await launch()();
+  keep(reminder('Bath', 'weekly', '2027-01-10T18:30'));
+  const sync = launch();
+  await Promise.all([sync(), sync()]);
+
+  expect(phone.pendingTitles()).toEqual(['Bath']);
+  expect(await arrivalsUntil('2027-01-20T00:00')).toEqual(['2027-01-10T18:30', '2027-01-17T18:30']);
+});
+
+test('a daily reminder starts on its day and goes on with the app unopened', async () => {
+  keep(reminder('Drops', 'daily', '2027-01-11T08:00'));
+  await launch()();
+
+  const arrivals = await arrivalsUntil('2027-01-20T12:00');
+  expect(arrivals[0]).toBe('2027-01-11T08:00');
+  expect(arrivals).toHaveLength(10);
+});
+
+test('monthly on the 31st can be set in February, and arrives on each last day', async () => {
+  jest.setSystemTime(localInstant('2027-02-27T12:00'));
+  keep(reminder('Worming', 'monthly', '2027-01-31T09:00'));
+  await launch()();
+
+  expect(await arrivalsUntil('2027-04-01T00:00')).toEqual(['2027-02-28T09:00', '2027-03-31T09:00']);
+});
+
+test('past the phone’s cap, the rest are added as places come free', async () => {
+  const at = (minute) => localWallTime(new Date(localInstant(NOW) + minute * 60_000));
+  keep(...Array.from({ length: 100 }, (_, index) => reminder(`R${index}`, 'none', at(index + 1))));
+  const sync = launch();
+  await sync();
+  await arrivalsUntil(at(50));
+  await sync();
+
+  expect(await arrivalsUntil(at(100))).toHaveLength(100);
+});
+
+test('marking done dismisses the alert that is showing, and keeps tomorrow’s', async () => {
+  const dose = reminder('Dose', 'daily', '2027-01-06T22:00');
+  keep(dose);
+  const sync = launch();
+  await sync();
+  await arrivalsUntil('2027-01-07T07:00');
+  await sync();
+  expect(phone.shownTitles()).toEqual(['Dose']);
+
+  keep(markDone(dose, '2027-01-07T07:00'));
+  await sync();
+  expect(phone.shownTitles()).toEqual([]);
+  expect((await arrivalsUntil('2027-01-08T07:00')).at(-1)).toBe('2027-01-07T22:00');
+});
+
+test('an alert that the phone is late with is left to arrive', async () => {
+  keep(reminder('Vet', 'none', '2027-01-06T12:02'));
+  const sync = launch();
+  await sync();
+  jest.setSystemTime(localInstant('2027-01-06T12:05'));
+  await sync();
+
+  expect(await arrivalsUntil('2027-01-06T12:06')).toEqual(['2027-01-06T12:06']);
+});
+
+test('a dog deleted while its reminder is being scheduled leaves nothing pending', async () => {
+  keep(reminder('Vet', 'none', '2027-01-07T09:00'));
+  const sync = launch();
+  const release = phone.holdScheduling();
+  sync();
+  await jest.advanceTimersByTimeAsync(0);
+  records = { ...records, dogs: [] };
+  const afterDeleting = sync();
+  release();
+  await afterDeleting;
+
+  expect(phone.pendingTitles()).toEqual([]);
+});
+
+test('a restore replaces this phone’s alerts, and a new name reaches them', async () => {
+  keep(reminder('Old', 'daily', '2027-01-06T18:00'));
+  const sync = launch();
+  await sync();
+  keep(reminder('Restored', 'none', '2027-01-06T19:00'));
+  await sync();
+  records = { ...records, dogs: [{ ...REX, name: 'Zoë' }] };
+  await sync();
+  await arrivalsUntil('2027-01-07T19:00');
+
+  expect(phone.arrivals()).toMatchObject([
+    { title: 'Restored', body: 'Medication reminder for Zoë' },
+  ]);
+});
+
+test('the in-memory notifier fires on demand, and again at the next repeat', async () => {
+  const notifier = createMemoryNotifier();
+  keep(reminder('Dose', 'daily', '2027-01-06T22:00'));
+  await launch(notifier)();
+
+  const firedAt = (now) => notifier.fireDue(now).map(({ title }) => title);
+  expect(firedAt('2027-01-06T21:59')).toEqual([]);
+  expect(firedAt('2027-01-06T22:00')).toEqual(['Dose']);
+  expect(firedAt('2027-01-07T21:59')).toEqual([]);
+  expect(firedAt('2027-01-07T22:00')).toEqual(['Dose']);
+});

@@ -1,0 +1,14 @@
+import { createPhoneNotifier } from './phoneNotifier';
+
+/**
+ * The Notifier. An alert is one of `planAlerts`' with a `dogId`, a `title` and a `body`.
+ *
+ * - `schedule(alert)`, `cancel(id)` and `pending()` manage the alerts that are waiting.
+ * - `shown()` and `dismiss(id)` manage those that have arrived.
+ * - `permissionStatus()` and `requestPermission()` give 'granted', 'denied' or 'undetermined'.
+ *   `needsPermission` says whether anything can arrive without it. `openSettings` is absent
+ *   where the app cannot link there.
+ * - `onOpen(listener)` reports each tapped alert, and returns a function that stops it.
+ * - `onShownInPage(listener)`, absent on phones, reports the alerts that the page must show itself.
+ */
+export const notifier = createPhoneNotifier();

@@ -1,0 +1,90 @@
+import { localNoon } from '@dog-app/domain/calendar/days';
+import { dayOf, localInstant, timeOf } from '@dog-app/domain/reminders/wallClock';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+const CHANNEL_ID = 'reminders';
+
+// iOS refuses a date that has passed, which one may do while the call is on its way.
+const LEAST_LEAD_MS = 2000;
+
+function triggerFor({ at, repeat }) {
+  if (repeat === 'none') {
+    return { type: 'date', date: Math.max(localInstant(at), Date.now() + LEAST_LEAD_MS) };
+  }
+  const [hour, minute] = timeOf(at).split(':').map(Number);
+  const first = localNoon(dayOf(at));
+  const days = {
+    daily: {},
+    weekly: { weekday: first.getDay() + 1 },
+    monthly: { day: first.getDate() },
+    yearly: { month: first.getMonth(), day: first.getDate() },
+  };
+  return { type: repeat, hour, minute, ...days[repeat] };
+}
+
+// Android lists notifications of its own making too, such as a group's heading.
+const alertsIn = (requests) =>
+  requests
+    .map(({ identifier, content }) => ({ ...content.data, id: identifier }))
+    .filter((alert) => alert.reminderId);
+
+/** The Notifier for phones: local notifications, which arrive with the app closed. */
+export function createPhoneNotifier() {
+  // Without a handler, nothing shows while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  let channel;
+  const ensureChannel = () =>
+    Platform.OS === 'android' &&
+    (channel ??= Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Reminders',
+      importance: Notifications.AndroidImportance.HIGH,
+    }));
+
+  return {
+    needsPermission: true,
+    permissionStatus: async () => (await Notifications.getPermissionsAsync()).status,
+    async requestPermission() {
+      // Android 13 shows no prompt before a channel exists. It also reads "denied" until asked.
+      await ensureChannel();
+      return (await Notifications.requestPermissionsAsync()).status;
+    },
+    openSettings: () => Linking.openSettings(),
+
+    async schedule({ id, title, body, ...data }) {
+      await ensureChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, data, sound: true },
+        trigger: { ...triggerFor(data), channelId: CHANNEL_ID },
+      });
+    },
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    pending: async () => alertsIn(await Notifications.getAllScheduledNotificationsAsync()),
+
+    shown: async () =>
+      alertsIn(
+        (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request),
+      ),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
+
+    onOpen(listener) {
+      const open = (response) => {
+        Notifications.clearLastNotificationResponse();
+        alertsIn([response.notification.request]).forEach((alert) => listener(alert));
+      };
+      const subscription = Notifications.addNotificationResponseReceivedListener(open);
+      const launchedBy = Notifications.getLastNotificationResponse();
+      if (launchedBy) open(launchedBy);
+      return () => subscription.remove();
+    },
+  };
+}
