@@ -1,0 +1,109 @@
+import { formatMoney } from '../money/currencies.js';
+import { assessHousehold } from './household.js';
+import { breedNeeds, ownerOffers } from './needs.js';
+
+// Lists of five are looked up by one of the breed's 1–5 traits.
+const HOURS_TOLERATED = [2, 3, 4, 5, 6];
+const HOURS_BEFORE_A_BREAK = 4;
+
+const HOMES = {
+  apartment: { words: 'an apartment', scores: [10, 30, 55, 80, 100] },
+  houseNoYard: { words: 'a house with no yard', scores: [40, 55, 75, 90, 100] },
+  houseWithYard: { words: 'a house with a yard', scores: [100, 100, 100, 100, 100] },
+};
+const ROOM_NEEDED = [
+  'Needs plenty of room and a yard',
+  'Does best with a yard',
+  'Likes some room to move',
+  'Adapts well to a small home',
+  'Needs very little room',
+];
+
+const OWNERS = {
+  none: { handles: 1, suited: 'suits a beginner', words: 'this is your first dog' },
+  some: { handles: 3, suited: 'takes some practice', words: 'you have some experience' },
+  experienced: { handles: 6, suited: 'takes a skilled owner', words: 'you are experienced' },
+};
+const TRAINING = [
+  'Hard to train',
+  'Strong-willed',
+  'Needs patient training',
+  'Learns readily',
+  'Learns fast',
+];
+
+// Drops floating-point noise, so that 92.49999999999999 rounds as the 92.5 that it stands for.
+const denoise = (value) => Math.round(value * 1e6) / 1e6;
+const excess = (need, offer) => denoise(Math.max(0, need - offer));
+const lessPenalty = (points) => Math.max(0, Math.round(denoise(100 - points)));
+
+function exercise(breed, profile) {
+  const need = breedNeeds(breed).walking;
+  const short = excess(need, profile.walkMin);
+  let reason = `Needs about ${need} min a day, you offer ${profile.walkMin}`;
+  if (short > 0) reason += `: ${short} min short`;
+  if (profile.walkMin > 2 * breed.walkMinHigh) reason += ': it may not keep up';
+  return { score: lessPenalty(1.2 * short), reason };
+}
+
+function timeAlone(breed, { hoursOut }) {
+  const tolerated = HOURS_TOLERATED[breed.aloneTolerance - 1];
+  const over = excess(hoursOut, tolerated);
+  const yours = hoursOut === 0 ? 'you are home all day' : `you are out ${hoursOut} h`;
+  let reason = `Copes with about ${tolerated} h alone, ${yours}`;
+  if (hoursOut > HOURS_BEFORE_A_BREAK) reason += ': plan a midday break';
+  else if (over > 0) reason += `: ${over} h too long`;
+  return { score: lessPenalty(15 * over), reason };
+}
+
+function space(breed, profile) {
+  const { words, scores } = HOMES[profile.homeType];
+  return {
+    score: scores[breed.apartmentFit - 1],
+    reason: `${ROOM_NEEDED[breed.apartmentFit - 1]}, you have ${words}`,
+  };
+}
+
+function cost(breed, { budgetYear, currency }) {
+  const need = breedNeeds(breed, currency).cost;
+  const over = excess(need, budgetYear);
+  const money = (amount) => formatMoney(amount, currency);
+  let reason = `Costs about ${money(need)} a year, you budget ${money(budgetYear)}`;
+  if (over > 0) reason += `: ${money(over)} over`;
+  return { score: lessPenalty((200 * over) / budgetYear), reason };
+}
+
+function grooming(breed, profile) {
+  const need = breedNeeds(breed).grooming;
+  const offer = ownerOffers(profile).grooming;
+  const short = excess(need, offer);
+  let reason = `Needs about ${need} h of grooming a month, you offer ${offer}`;
+  if (short > 0) reason += `: ${short} h short`;
+  return { score: lessPenalty(15 * short), reason };
+}
+
+function experience(breed, profile) {
+  const drive = Math.max(0, breed.energy - 3);
+  const difficulty = 5 - breed.trainability + 2 * drive;
+  const owner = OWNERS[profile.experience];
+  const suited =
+    Object.values(OWNERS).find(({ handles }) => difficulty <= handles)?.suited ?? 'tests any owner';
+  const temperament = [TRAINING[breed.trainability - 1], 'Lively', 'Very driven'][drive];
+  return {
+    score: lessPenalty(20 * excess(difficulty, owner.handles)),
+    reason: `${temperament} and ${suited}, ${owner.words}`,
+  };
+}
+
+const RULES = {
+  exercise,
+  timeAlone,
+  space,
+  household: assessHousehold,
+  cost,
+  grooming,
+  experience,
+};
+
+/** One dimension's 0–100 score, with a reason that names the dog's side and the owner's. */
+export const assessDimension = (key, breed, profile) => RULES[key](breed, profile);

@@ -1,0 +1,28 @@
+import { BASE_CURRENCY, convertMoney } from '../money/currencies.js';
+import { DEFAULT_GROOM_HOURS } from '../records/schemas.js';
+
+const midpoint = (low, high) => (low + high) / 2;
+
+// Costs and rates are both estimates, so cents would claim a precision that they lack.
+const fromDollars = (amount, currency = BASE_CURRENCY) =>
+  Math.round(convertMoney(amount, BASE_CURRENCY, currency));
+
+/** What a breed typically needs: minutes a day, hours a month and money a year in `currency`. */
+export const breedNeeds = (breed, currency) => ({
+  walking: midpoint(breed.walkMinLow, breed.walkMinHigh),
+  grooming: midpoint(breed.groomHrsMonthLow, breed.groomHrsMonthHigh),
+  cost: fromDollars(midpoint(breed.costYearLow, breed.costYearHigh), currency),
+});
+
+/** What the owner offers today, in the units of `breedNeeds`. */
+export const ownerOffers = (profile) => ({
+  walking: profile.walkMin,
+  grooming: profile.groomHrsMonth ?? DEFAULT_GROOM_HOURS,
+  cost: profile.budgetYear,
+});
+
+/** A breed's range of yearly costs in `currency`. */
+export const costRange = (breed, currency) => ({
+  low: fromDollars(breed.costYearLow, currency),
+  high: fromDollars(breed.costYearHigh, currency),
+});

@@ -1,0 +1,26 @@
+import { breeds } from '../data/breeds.js';
+import { breedNeeds } from './needs.js';
+import { scoreBreed } from './score.js';
+
+/** The matches among the profile's sizes, best first. */
+export function rankBreeds(profile) {
+  return breeds
+    .filter((breed) => profile.sizes?.includes(breed.size) ?? true)
+    .map((breed) => {
+      const match = scoreBreed(breed, profile);
+      return {
+        match,
+        name: breed.name,
+        lowest: Math.min(...Object.values(match.dims)),
+        walkDistance: Math.abs(breedNeeds(breed).walking - profile.walkMin),
+      };
+    })
+    .sort(
+      (a, b) =>
+        b.match.total - a.match.total ||
+        b.lowest - a.lowest ||
+        a.walkDistance - b.walkDistance ||
+        (a.name < b.name ? -1 : 1),
+    )
+    .map(({ match }) => match);
+}
