@@ -1,0 +1,9 @@
+import { daysBetween, isDay } from './days.js';
+
+/** Reads a form's date, which may be at most one day after `today`. Gives `{ value }` or `{ error }`. */
+export function parsePastDay(text, today) {
+  if (!isDay(text)) return { error: text ? 'Choose a real date.' : 'Choose a date.' };
+  return daysBetween(today, text) > 1
+    ? { error: 'That date is more than a day in the future.' }
+    : { value: text };
+}

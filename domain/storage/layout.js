@@ -1,0 +1,58 @@
+import { byDate } from '../records/lists.js';
+import * as schemas from '../records/schemas.js';
+import { listCodec, tableCodec, valueCodec } from './codecs.js';
+
+// A slot is one stored value: `{ area, name, codec }`. The areas are
+//   owner      what a backup holds; a restore replaces it as a whole
+//   device     what belongs to this device alone
+//   purchases  the subscription, which survives "erase device data"
+
+/** Starts every key, so that the app never touches another program's values. */
+export const KEY_PREFIX = 'dog-breed-matching/';
+
+/** The key of a slot. Owner data lives under a generation number, so that it can be swapped at once. */
+export const keyOf = ({ area, name }, generation) =>
+  `${KEY_PREFIX}${area === 'owner' ? generation : area}/${name}`;
+
+/** The generation of a device that has never been restored or erased. */
+export const FIRST_GENERATION = 1;
+
+const ownerSlot = (name, codec) => ({ area: 'owner', name, codec });
+
+/** The owner's data other than dated entries, by its name in a backup. */
+export const ownerSlots = {
+  profile: ownerSlot('profile', valueCodec(schemas.profileSchema)),
+  units: ownerSlot('units', valueCodec(schemas.unitsSchema)),
+  marks: ownerSlot('marks', listCodec(schemas.breedMarkSchema)),
+  lifeChanges: ownerSlot('lifeChanges', listCodec(schemas.lifeChangeSchema)),
+  dogs: ownerSlot('dogs', listCodec(schemas.dogSchema)),
+  reminders: ownerSlot('reminders', listCodec(schemas.reminderSchema)),
+};
+
+/** The kinds of dated entry. */
+export const ENTRY_KINDS = Object.keys(schemas.entrySchemas);
+
+/** The slot for one dog's entries of one kind in one year. */
+export const entrySlot = (kind, dogId, year) =>
+  ownerSlot(`${kind}/${dogId}/${year}`, tableCodec(schemas.entrySchemas[kind], dogId));
+
+/** The year whose slot holds `entry`. */
+export const yearOf = (entry) => entry.date.slice(0, 4);
+
+function splitEntries(kind, entries) {
+  const chunks = new Map();
+  for (const entry of entries) {
+    const name = `${entry.dogId}/${yearOf(entry)}`;
+    if (!chunks.has(name)) chunks.set(name, [entrySlot(kind, entry.dogId, yearOf(entry)), []]);
+    chunks.get(name)[1].push(entry);
+  }
+  return [...chunks.values()].map(([slot, chunk]) => [slot, chunk.sort(byDate)]);
+}
+
+/** The `[slot, value]` pairs that store `ownerData`. Absent parts are left out. */
+export const splitOwnerData = (ownerData) => [
+  ...Object.entries(ownerSlots)
+    .filter(([name]) => ownerData[name])
+    .map(([name, slot]) => [slot, ownerData[name]]),
+  ...ENTRY_KINDS.flatMap((kind) => splitEntries(kind, ownerData[kind] ?? [])),
+];
