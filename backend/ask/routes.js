@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import * as v from 'valibot';
+
+import { askRequestSchema, FREE_QUESTIONS_PER_MONTH } from '../../domain/ask/schemas.js';
+import { instantFromNow } from '../core/clock.js';
+import { digest } from '../core/digest.js';
+import { Refusal } from '../core/errors.js';
+import { described, refusal } from '../core/schemas.js';
+import { isPaid } from '../entitlement/entitlements.js';
+import { freeQuestionsLeft, spendFreeQuestion } from './quota.js';
+
+const remaining = described(
+  'Free questions left this UTC month, or null for a subscriber',
+  v.nullable(v.number()),
+);
+
+// The question is part of it, or one key would buy any number of different answers.
+const fingerprintOf = ({ headers, body }) =>
+  digest(JSON.stringify([headers['idempotency-key'] || randomUUID(), body.dogId, body.text]));
+
+export async function askRoutes(app, { db, answerer }) {
+  const ask = {
+    summary: 'Answer a question about life with a dog',
+    headers: v.looseObject({
+      'idempotency-key': v.optional(
+        described('The same for each retry of a question, which then counts once', v.string()),
+      ),
+    }),
+    body: askRequestSchema,
+    response: {
+      200: described('The answer', v.object({ answer: v.string(), remaining })),
+      402: refusal('This month’s free questions are used'),
+    },
+  };
+  app.post('/ask', { schema: ask }, async (request) => {
+    const { text, profile, dogRecord, today = instantFromNow().slice(0, 10) } = request.body;
+    // Answering comes first, so that a question which gets no answer is never counted.
+    const answer = await answerer.answer({ text, profile, dogRecord, today });
+    if (isPaid(request.account)) return { answer, remaining: null };
+
+    const left = await spendFreeQuestion(db, request.account.id, fingerprintOf(request));
+    if (left === null) {
+      throw new Refusal(
+        402,
+        `You have used this month’s ${FREE_QUESTIONS_PER_MONTH} free questions.`,
+      );
+    }
+    return { answer, remaining: left };
+  });
+
+  const count = {
+    summary: 'Count the free questions left',
+    response: { 200: described('The count', v.object({ remaining })) },
+  };
+  app.get('/ask/remaining', { schema: count }, async ({ account }) => ({
+    remaining: isPaid(account) ? null : await freeQuestionsLeft(db, account.id),
+  }));
+}

@@ -1,0 +1,5 @@
+/** The instant `offsetMs` from now, as the database stores instants. */
+export const instantFromNow = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -1,0 +1,39 @@
+import { STATUS_CODES } from 'node:http';
+
+import { isMissingAccount } from './database.js';
+
+/** A request that the server turns down. Its message becomes the reply's `detail`. */
+export class Refusal extends Error {
+  constructor(statusCode, message) {
+    super(message);
+    this.statusCode = statusCode;
+  }
+}
+
+export const notSignedIn = () => new Refusal(401, 'Sign in to continue.');
+
+/** Answers every failure with `{ detail }`, and keeps the cause of a fault for the log alone. */
+export function replyWithDetail(thrown, request, reply) {
+  const error = isMissingAccount(thrown) ? notSignedIn() : thrown;
+  reply.type('application/json');
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return reply.code(error.statusCode).send({ detail: error.message });
+  }
+  request.log.error({ err: error, req: request }, 'Request failed');
+  return reply.code(500).send({ detail: 'The server had a problem. Try again in a moment.' });
+}
+
+const UNREADABLE_STATUS = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 };
+
+/** The same shape of answer for bytes that never became a request. */
+export function refuseUnreadable(error, socket) {
+  const status = UNREADABLE_STATUS[error.code] ?? 400;
+  const body = JSON.stringify({ detail: STATUS_CODES[status] });
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
+}

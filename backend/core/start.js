@@ -1,0 +1,39 @@
+import { createAnswerer } from '../answerer/index.js';
+import { buildApp } from './app.js';
+import { keepTidy } from './cleanup.js';
+import { openDatabase } from './database.js';
+import { readSettings } from './settings.js';
+
+/** Opens the database and listens. Resolves to `{ url, close }`. */
+export async function startServer(env) {
+  const settings = readSettings(env);
+  const db = await openDatabase(settings);
+  const app = buildApp({ db, settings, answerer: createAnswerer() });
+  const stopTidying = keepTidy(db, app.log);
+  const close = async () => {
+    await app.close();
+    await stopTidying();
+    await db.destroy();
+  };
+
+  try {
+    await app.listen({ port: settings.PORT, host: settings.HOST });
+  } catch (error) {
+    await close();
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${settings.PORT} is in use. Set PORT to another.`, { cause: error });
+  }
+  return { url: app.listeningOrigin, close };
+}
+
+/** Runs the server as the whole process: prints its address, and ends cleanly on a signal. */
+export async function runServer(env) {
+  try {
+    const { url, close } = await startServer(env);
+    process.once('SIGINT', close).once('SIGTERM', close);
+    console.log(`Dog Breed Matching is at ${url}`);
+  } catch (error) {
+    console.error(`The server could not start. ${error.message}`);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,3 @@
+import { runServer } from './core/start.js';
+
+await runServer(process.env);
