@@ -4,6 +4,17 @@ import { keepTidy } from './cleanup.js';
 import { openDatabase } from './database.js';
 import { readSettings } from './settings.js';
 
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/** Lets running requests finish. Node would then keep each one's connection open for the next. */
+async function drain(app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 /** Opens the database and listens. Resolves to `{ url, close }`. */
 export async function startServer(env) {
   const settings = readSettings(env);
@@ -11,7 +22,7 @@ export async function startServer(env) {
   const app = buildApp({ db, settings, answerer: createAnswerer() });
   const stopTidying = keepTidy(db, app.log);
   const close = async () => {
-    await app.close();
+    await drain(app);
     await stopTidying();
     await db.destroy();
   };

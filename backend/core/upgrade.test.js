@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+
+import { clientFor } from '../testing/client.js';
+import { emptyDatabase } from '../testing/database.js';
+import { serve, setClock } from '../testing/servers.js';
+
+const SAMPLE = new URL('../testing/fixtures/version-1.sql', import.meta.url);
+
+test('a database from the first release opens whole', async (t) => {
+  setClock(t, '2027-01-10T12:00:00Z');
+  const database = await emptyDatabase();
+  const script = await readFile(SAMPLE, 'utf8');
+  await database.load(
+    database.kind === 'sqlite'
+      ? script
+      : script.replace(' blob ', ' bytea ').replaceAll("X'", "'\\x"),
+  );
+  const { api, url } = await serve(t, { database });
+
+  const ann = clientFor(url, 'sample-token');
+  assert.deepEqual((await ann.send('GET', '/account')).json, {
+    userId: 'ann',
+    email: 'ann@example.com',
+  });
+  assert.equal(String((await ann.download()).bytes), 'latest');
+  assert.equal(String((await ann.download('/backup/previous')).bytes), 'older');
+  assert.equal(await ann.remaining(), 2);
+  assert.equal((await ann.upload('next', '"revision-2"')).status, 200);
+
+  const bob = clientFor(url, (await api.signIn({ email: 'bob@example.com' })).json.token);
+  assert.equal(await bob.remaining(), null);
+});

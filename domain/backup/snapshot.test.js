@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import fc from 'fast-check';
+
+import { LIMITS } from '../records/limits.js';
+import { ownerDataSchema } from '../records/schemas.js';
+import { summarizeOwnerData } from './contents.js';
+import { BackupError } from './errors.js';
+import { sampleOwner } from './fixtures/owner.js';
+import { packBackup, unpackBackup } from './snapshot.js';
+
+const savedAt = '2027-01-06T08:00:00.000Z';
+
+function run(generator) {
+  for (let steps = 0; ; steps += 1) {
+    const { done, value } = generator.next();
+    if (done) return { value, steps };
+  }
+}
+const pack = (data) => run(packBackup(data, savedAt)).value;
+const unpack = (bytes) => run(unpackBackup(bytes)).value;
+const fileWith = (changes) =>
+  gzipSync(JSON.stringify({ schemaVersion: 1, savedAt, ...sampleOwner, ...changes }));
+const copies = (record, length, changes = () => ({})) =>
+  Array.from({ length }, (_, index) => ({ ...record, id: `copy${index}`, ...changes() }));
+
+const [session] = sampleOwner.sessions;
+const [expense] = sampleOwner.expenses;
+
+test('a backup from the first release opens whole', () => {
+  const bytes = readFileSync(new URL('fixtures/version-1.json.gz', import.meta.url));
+  assert.deepEqual(unpack(bytes), { savedAt, data: sampleOwner });
+});
+
+test('a backup is plain gzip of JSON, with every part of the owner’s data', () => {
+  const { schemaVersion, savedAt: at, ...data } = JSON.parse(gunzipSync(pack(sampleOwner)));
+  assert.deepEqual([schemaVersion, at, data], [1, savedAt, sampleOwner]);
+  assert.deepEqual(Object.keys(data).sort(), Object.keys(ownerDataSchema.entries).sort());
+});
+
+test('any text and any number of records come back equal', () => {
+  const notes = fc.string({ unit: 'binary', maxLength: 80 }).map((text) => text.trim());
+  const roundTrip = (note, count) => {
+    const data = { ...sampleOwner, expenses: copies({ ...expense, note }, count) };
+    assert.deepEqual(unpack(pack(data)).data, data);
+  };
+  fc.assert(fc.property(notes, fc.integer({ min: 0, max: 1100 }), roundTrip), {
+    seed: 5,
+    numRuns: 40,
+  });
+});
+
+test('the largest history packs and unpacks in many small steps', () => {
+  const data = { ...sampleOwner, sessions: copies(session, LIMITS.entries - 3) };
+  const packed = run(packBackup(data, savedAt));
+  const unpacked = run(unpackBackup(packed.value));
+  assert.deepEqual(unpacked.value.data, data);
+  assert.ok(packed.steps > 100 && unpacked.steps > 100);
+});
+
+test('a file cut off at any byte is refused', () => {
+  const bytes = pack(sampleOwner);
+  for (let length = 0; length < bytes.length; length += 1) {
+    assert.throws(() => unpack(bytes.subarray(0, length)), BackupError, `at ${length}`);
+  }
+  assert.throws(() => unpack(bytes.subarray(0, 300)), { code: 'cutOff', message: /cut off/ });
+});
+
+test('a change to any byte is refused or leaves the records as they were', () => {
+  const bytes = pack(sampleOwner);
+  for (let index = 0; index < bytes.length; index += 1) {
+    let opened;
+    try {
+      opened = unpack(bytes.with(index, bytes[index] ^ 0x10));
+    } catch (error) {
+      assert.ok(error instanceof BackupError, `at ${index}: ${error.stack}`);
+      continue;
+    }
+    assert.deepEqual(opened.data, sampleOwner);
+  }
+});
+
+const stored = gzipSync(gunzipSync(fileWith({})), { level: 0 });
+const REFUSED = [
+  ['one changed letter', stored.with(stored.indexOf('Kibble'), 0x4e), /checksum/],
+  ['a web page', Buffer.from('<html>Sign in to this network</html>'), /does not unpack/],
+  ['text that is not JSON', gzipSync('{"dogs":'), /contents cannot be read/],
+  ['JSON that is not a backup', gzipSync('null'), /when or how it was made/],
+  ['a newer format', fileWith({ schemaVersion: 2, dogs: 'elsewhere' }), /newer version/],
+  ['a missing list', fileWith({ expenses: undefined }), /expenses are missing/],
+  ['a bad profile', fileWith({ profile: { walkMin: 999 } }), /profile cannot be read/],
+  ['a bad record', fileWith({ dogs: [null] }), /one of its dogs cannot be read/],
+  ['an entry with no dog', fileWith({ dogs: [] }), /training sessions belongs to no dog/],
+  ['a repeated id', fileWith({ expenses: [expense, expense] }), /expenses is there twice/],
+  ['26 dogs', fileWith({ dogs: copies(sampleOwner.dogs[0], 26) }), /at most 25 dogs/],
+  ['too many entries', fileWith({ sessions: copies(session, 30_000) }), /30,000 entries/],
+  ['over 5 MB', Buffer.alloc(LIMITS.backupPackedBytes + 1), /5 MB when compressed/],
+  ['a small file that unpacks past 25 MB', gzipSync(Buffer.alloc(40_000_000)), /25 MB/],
+];
+for (const [what, bytes, message] of REFUSED) {
+  test(`unpacking names the cause for ${what}`, () =>
+    assert.throws(() => unpack(bytes), { message }));
+}
+
+test('a backup that could not be restored is never made', () => {
+  assert.throws(() => pack({ ...sampleOwner, dogs: [] }), { code: 'damaged' });
+  const noisy = copies(expense, 3700, () => ({ note: randomBytes(1500).toString('base64') }));
+  assert.throws(() => pack({ ...sampleOwner, expenses: noisy }), /5 MB when compressed/);
+});
+
+test('another phone’s notification ids are left behind', () => {
+  const reminders = [{ ...sampleOwner.reminders[0], localNotificationId: 'other-phone' }];
+  assert.deepEqual(unpack(fileWith({ reminders })).data.reminders, sampleOwner.reminders);
+});
+
+test('the summary names the dogs and counts each list', () => {
+  assert.deepEqual(summarizeOwnerData(sampleOwner), {
+    hasProfile: true,
+    dogNames: ['Zoë 🐕', 'ポチ'],
+    counts: {
+      dogs: 2,
+      sessions: 2,
+      healthEntries: 2,
+      expenses: 1,
+      reminders: 1,
+      marks: 2,
+      lifeChanges: 1,
+    },
+  });
+});
