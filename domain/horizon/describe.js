@@ -19,11 +19,11 @@ const since = (year) => (year === 0 ? 'today' : `from year ${year}`);
 const hasBreak = (figures) => FACTORS.some(({ key }) => figures[key].broken);
 
 function needAgainstOffer(key, { demand, capacity }, currency) {
-  const need = `${formatFigure(key, demand, currency)} ${PERIODS[key]}`;
+  const need = formatFigure(key, demand, currency);
   const offer = formatFigure(key, capacity, currency);
   return key === 'cost'
-    ? `costs about ${need} against your budget of ${offer}`
-    : `needs about ${need} of ${key} against your ${offer}`;
+    ? `costs about ${need} ${PERIODS[key]} against your budget of ${offer}`
+    : `needs about ${need} of ${key} ${PERIODS[key]} against your ${offer}`;
 }
 
 function describeFit({ years }, currency) {

@@ -1,4 +1,5 @@
 import { formatMoney } from '../money/currencies.js';
+import { FAILING_SCORE } from './dimensions.js';
 import { assessHousehold } from './household.js';
 import { breedNeeds, ownerOffers } from './needs.js';
 
@@ -21,16 +22,10 @@ const ROOM_NEEDED = [
 
 const OWNERS = {
   none: { handles: 1, suited: 'suits a beginner', words: 'this is your first dog' },
-  some: { handles: 3, suited: 'takes some practice', words: 'you have some experience' },
-  experienced: { handles: 6, suited: 'takes a skilled owner', words: 'you are experienced' },
+  some: { handles: 3, suited: 'needs some know-how', words: 'you have some experience' },
+  experienced: { handles: 6, suited: 'needs a skilled owner', words: 'you are experienced' },
 };
-const TRAINING = [
-  'Hard to train',
-  'Strong-willed',
-  'Needs patient training',
-  'Learns readily',
-  'Learns fast',
-];
+const TRAINING = ['Hard to train', 'Strong-willed', 'Takes patience', 'Willing', 'Quick to learn'];
 
 // Drops floating-point noise, so that 92.49999999999999 rounds as the 92.5 that it stands for.
 const denoise = (value) => Math.round(value * 1e6) / 1e6;
@@ -58,9 +53,10 @@ function timeAlone(breed, { hoursOut }) {
 
 function space(breed, profile) {
   const { words, scores } = HOMES[profile.homeType];
+  const score = scores[breed.apartmentFit - 1];
   return {
-    score: scores[breed.apartmentFit - 1],
-    reason: `${ROOM_NEEDED[breed.apartmentFit - 1]}, you have ${words}`,
+    score,
+    reason: `${ROOM_NEEDED[breed.apartmentFit - 1]}, ${score < FAILING_SCORE ? 'but' : 'and'} you have ${words}`,
   };
 }
 
@@ -82,16 +78,21 @@ function grooming(breed, profile) {
   return { score: lessPenalty(15 * short), reason };
 }
 
+function temperament({ energy, trainability }) {
+  if (energy <= 3) return TRAINING[trainability - 1];
+  if (trainability <= 2) return 'Lively and stubborn';
+  return energy === 5 ? 'Very driven' : 'Lively';
+}
+
 function experience(breed, profile) {
-  const drive = Math.max(0, breed.energy - 3);
-  const difficulty = 5 - breed.trainability + 2 * drive;
+  const difficulty = 5 - breed.trainability + 2 * Math.max(0, breed.energy - 3);
   const owner = OWNERS[profile.experience];
+  const over = excess(difficulty, owner.handles);
   const suited =
     Object.values(OWNERS).find(({ handles }) => difficulty <= handles)?.suited ?? 'tests any owner';
-  const temperament = [TRAINING[breed.trainability - 1], 'Lively', 'Very driven'][drive];
   return {
-    score: lessPenalty(20 * excess(difficulty, owner.handles)),
-    reason: `${temperament} and ${suited}, ${owner.words}`,
+    score: lessPenalty(20 * over),
+    reason: `${temperament(breed)}: ${suited}, ${over > 0 ? 'but' : 'and'} ${owner.words}`,
   };
 }
 

@@ -63,7 +63,7 @@ const MEMBERS = [
 
 const ADULTS_ONLY = {
   score: 100,
-  reason: 'Has no children, pets or allergy to fit in with at yours',
+  reason: 'Has only adults to suit, as you list no children, pets or allergy',
 };
 
 /** The score and reason for whoever in the household the breed suits least. */

@@ -18,7 +18,8 @@ const toWords = (text) =>
 // "Shih-Tzu", "shih tzu" and "shihtzu" are one name.
 const squash = (text) => toWords(text).join('');
 
-const typosAllowed = (word) => (word.length < 4 ? 0 : word.length < 6 ? 1 : 2);
+// A short word is too easily turned into another.
+const upToTypos = (most) => (word) => Math.min(most, Math.max(0, Math.floor(word.length / 2) - 1));
 
 let index;
 
@@ -46,6 +47,9 @@ export function searchBreeds(query = '') {
     [name, ...aliases].some((known) => squash(known) === wholeQuery),
   );
   const found = [...new Set([...exact, ...findWords(words, false)])];
-  // Typos are a last resort, or "poodle" would list every doodle as a near miss.
-  return found.length > 0 ? found : findWords(words, typosAllowed);
+  if (found.length > 0) return found;
+
+  // The fewest typos that find anything, or "huskie" would also list the Aussie.
+  const near = findWords(words, upToTypos(1));
+  return near.length > 0 ? near : findWords(words, upToTypos(2));
 }

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { failingDimensions } from '../matching/dimensions.js';
+import { profileWith } from '../matching/fixtures.js';
+import { breedNeeds } from '../matching/needs.js';
+import { scoreBreed } from '../matching/score.js';
+import { HOUSEHOLD_MEMBERS, SIZES } from '../records/choices.js';
+import { breedById, breeds } from './breeds.js';
+
+const TRAITS = [
+  'shedding',
+  'trainability',
+  'aloneTolerance',
+  'kidFriendly',
+  'catFriendly',
+  'dogFriendly',
+  'apartmentFit',
+  'energy',
+];
+const RANGES = ['weightKg', 'walkMin', 'groomHrsMonth', 'costYear', 'lifespan'];
+
+test('the library holds 42 distinct breeds, 8 of them mixes', () => {
+  assert.equal(new Set(breeds.map(({ id }) => id)).size, 42);
+  assert.equal(breeds.length, 42);
+  assert.equal(breeds.filter(({ isMix }) => isMix).length, 8);
+  assert.equal(breedById('pug').name, 'Pug');
+  assert.equal(breedById('constructor'), undefined);
+});
+
+test('every breed has every field within its bounds', () => {
+  for (const breed of breeds) {
+    for (const trait of TRAITS)
+      assert.ok([1, 2, 3, 4, 5].includes(breed[trait]), `${breed.id} ${trait}`);
+    for (const range of RANGES) {
+      const low = breed[`${range}Low`];
+      assert.ok(low > 0 && low < breed[`${range}High`], `${breed.id} ${range}`);
+    }
+    assert.ok(breed.size in SIZES, breed.id);
+    assert.match(breed.coat, /^(short|medium|long|wire|hairless)$/);
+    assert.match(breed.summary, /^[A-Z][^.]+\.$/);
+    assert.ok(breed.aliases.length > 0, breed.id);
+    assert.ok(breed.healthNotes.length >= 2 && breed.healthNotes.every(Boolean), breed.id);
+    assert.ok(breed.healthFlag === null || breed.healthFlag.length <= 35, breed.id);
+  }
+});
+
+test('a high-energy breed needs 65 minutes or more', () => {
+  for (const breed of breeds.filter(({ energy }) => energy >= 4)) {
+    assert.ok(breedNeeds(breed).walking >= 65, breed.id);
+  }
+});
+
+test('flat-faced breeds say so in their flag and their notes', () => {
+  for (const id of ['bulldog', 'french-bulldog', 'pug', 'boston-terrier', 'shih-tzu', 'boxer']) {
+    assert.match(breedById(id).healthFlag, /breathing/);
+    assert.match(breedById(id).healthNotes.join(), /flat face/);
+  }
+});
+
+test('among breeds with no health flag, cost rises with size and coat care', () => {
+  const rank = ({ size }) => Object.keys(SIZES).indexOf(size);
+  const unflagged = breeds.filter(({ healthFlag }) => !healthFlag);
+  for (const a of unflagged) {
+    for (const b of unflagged) {
+      const steps = [rank(a) - rank(b), a.groomHrsMonthHigh - b.groomHrsMonthHigh];
+      if (Math.min(...steps) < 0 || Math.max(...steps) === 0) continue;
+      assert.ok(breedNeeds(a).cost > breedNeeds(b).cost, `${a.id} against ${b.id}`);
+    }
+  }
+});
+
+test('surrender factors are exactly the dimensions that a breed can fail', () => {
+  const hardest = profileWith({
+    ...Object.fromEntries(Object.keys(HOUSEHOLD_MEMBERS).map((flag) => [flag, true])),
+    walkMin: 0,
+    groomHrsMonth: 0,
+    hoursOut: 14,
+    homeType: 'apartment',
+    budgetYear: 1,
+    experience: 'none',
+  });
+  for (const breed of breeds) {
+    const failing = failingDimensions(scoreBreed(breed, hardest)).map(({ key }) => key);
+    assert.deepEqual([...breed.surrenderFactors].sort(), failing.sort(), breed.id);
+  }
+});

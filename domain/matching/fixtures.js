@@ -1,0 +1,54 @@
+// Shared by the tests of the breed library, the scores and the Horizon.
+import fc from 'fast-check';
+
+import { breedById, breeds } from '../data/breeds.js';
+import { currencies } from '../money/currencies.js';
+import { EXPERIENCE_LEVELS, HOME_TYPES, HOUSEHOLD_MEMBERS } from '../records/choices.js';
+
+/** An ordinary profile with no optional field, and `changes` on top. */
+export const profileWith = (changes) => ({
+  walkMin: 60,
+  hoursOut: 4,
+  homeType: 'houseWithYard',
+  budgetYear: 1500,
+  experience: 'some',
+  ...changes,
+});
+
+/** A breed with fixed needs (60 min, 4 h and $1,400), and `changes` on top. */
+export const breedWith = (changes) => ({
+  ...breedById('mixed-medium'),
+  walkMinLow: 50,
+  walkMinHigh: 70,
+  groomHrsMonthLow: 3,
+  groomHrsMonthHigh: 5,
+  costYearLow: 1000,
+  costYearHigh: 1800,
+  ...changes,
+});
+
+/** Any key of a table of choices. */
+export const anyKeyOf = (table) => fc.constantFrom(...Object.keys(table));
+
+/** Any number from `min` to `max` with up to two decimals. */
+export const anyDecimal = (min, max) =>
+  fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
+
+/** Any breed of the library. */
+export const anyBreed = fc.constantFrom(...breeds);
+
+/** Any valid profile. */
+export const anyProfile = fc.record({
+  walkMin: fc.nat(180),
+  groomHrsMonth: anyDecimal(0, 30),
+  hoursOut: fc.nat(14),
+  homeType: anyKeyOf(HOME_TYPES),
+  ...Object.fromEntries(Object.keys(HOUSEHOLD_MEMBERS).map((flag) => [flag, fc.boolean()])),
+  budgetYear: anyDecimal(1, 6000),
+  currency: fc.oneof(fc.constant('USD'), anyKeyOf(currencies)),
+  experience: anyKeyOf(EXPERIENCE_LEVELS),
+});
+
+/** Checks a property, given as arbitraries and then a predicate, on a fixed seed. */
+export const holdsFor = (...property) =>
+  fc.assert(fc.property(...property), { seed: 42, numRuns: 400 });
