@@ -41,7 +41,9 @@ export async function createTables(db, types) {
     .addColumn('account_id', 'text', owner)
     .addColumn('fingerprint', 'text', required)
     .addColumn('month', 'text', required)
+    .addColumn('number', 'integer', required)
     .addPrimaryKeyConstraint('free_questions_key', ['account_id', 'fingerprint'])
+    .addUniqueConstraint('free_questions_number', ['account_id', 'month', 'number'])
     .execute();
 
   await table('sign_in_attempts')
