@@ -1,27 +1,31 @@
 /** The month whose approximate exchange rates `currencies` holds. */
 export const RATES_DATE = 'January 2026';
 
-const currency = (name, symbol, perUsd, decimals = 2) => ({ name, symbol, perUsd, decimals });
+const EURO_AREA = 'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK';
 
-/** Supported currencies by ISO code, with rounded units per US dollar. */
+function currency(name, symbol, perUsd, regions, decimals = 2) {
+  return { name, symbol, perUsd, regions: regions.split(' '), decimals };
+}
+
+/** Supported currencies by ISO code, with rounded units per US dollar and the regions that use them. */
 export const currencies = {
-  USD: currency('US dollar', '$', 1),
-  EUR: currency('Euro', '€', 0.86),
-  GBP: currency('Pound sterling', '£', 0.75),
-  AUD: currency('Australian dollar', 'A$', 1.5),
-  BRL: currency('Brazilian real', 'R$', 5.4),
-  CAD: currency('Canadian dollar', 'C$', 1.38),
-  CHF: currency('Swiss franc', 'CHF ', 0.8),
-  DKK: currency('Danish krone', 'DKK ', 6.4),
-  INR: currency('Indian rupee', '₹', 90),
-  JPY: currency('Japanese yen', '¥', 155, 0),
-  MXN: currency('Mexican peso', 'MX$', 18),
-  NOK: currency('Norwegian krone', 'NOK ', 10),
-  NZD: currency('New Zealand dollar', 'NZ$', 1.73),
-  PLN: currency('Polish złoty', 'PLN ', 3.6),
-  SEK: currency('Swedish krona', 'SEK ', 9.2),
-  SGD: currency('Singapore dollar', 'S$', 1.29),
-  ZAR: currency('South African rand', 'R ', 16.5),
+  USD: currency('US dollar', '$', 1, 'US'),
+  EUR: currency('Euro', '€', 0.86, EURO_AREA),
+  GBP: currency('Pound sterling', '£', 0.75, 'GB'),
+  AUD: currency('Australian dollar', 'A$', 1.5, 'AU'),
+  BRL: currency('Brazilian real', 'R$', 5.4, 'BR'),
+  CAD: currency('Canadian dollar', 'C$', 1.38, 'CA'),
+  CHF: currency('Swiss franc', 'CHF ', 0.8, 'CH'),
+  DKK: currency('Danish krone', 'DKK ', 6.4, 'DK'),
+  INR: currency('Indian rupee', '₹', 90, 'IN'),
+  JPY: currency('Japanese yen', '¥', 155, 'JP', 0),
+  MXN: currency('Mexican peso', 'MX$', 18, 'MX'),
+  NOK: currency('Norwegian krone', 'NOK ', 10, 'NO'),
+  NZD: currency('New Zealand dollar', 'NZ$', 1.73, 'NZ'),
+  PLN: currency('Polish złoty', 'PLN ', 3.6, 'PL'),
+  SEK: currency('Swedish krona', 'SEK ', 9.2, 'SE'),
+  SGD: currency('Singapore dollar', 'S$', 1.29, 'SG'),
+  ZAR: currency('South African rand', 'R ', 16.5, 'ZA'),
 };
 
 /** The currency of breed costs, and of a profile that names none. */

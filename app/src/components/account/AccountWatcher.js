@@ -1,0 +1,3 @@
+export function AccountWatcher() {
+  return null;
+}

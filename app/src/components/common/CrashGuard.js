@@ -1,0 +1,41 @@
+import { mdiDogSide } from '@mdi/js';
+import { Component } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, space } from '../../styles/theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function Trouble({ title, message, children }) {
+  return (
+    <View role="alert" style={styles.page}>
+      <EmptyState icon={mdiDogSide} title={title} message={message}>
+        {children}
+      </EmptyState>
+    </View>
+  );
+}
+
+/** Keeps a crash to its own screen, and offers a way back. */
+export class CrashGuard extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  render() {
+    const { children, onLeave } = this.props;
+    if (!this.state.hasCrashed) return children;
+    return (
+      <Trouble title="This screen ran into a problem" message="Everything you saved is safe.">
+        <Button title="Try again" onPress={() => this.setState({ hasCrashed: false })} />
+        {onLeave && <Button variant="outline" title="Go back" onPress={onLeave} />}
+      </Trouble>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', padding: space.xl, backgroundColor: colors.page },
+});

@@ -1,0 +1,68 @@
+import { mdiArrowLeft } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, space } from '../../styles/theme';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Heading } from './Text';
+
+/** Centres content within the page's width. */
+export const pageWidth = { width: '100%', maxWidth: sizes.content, alignSelf: 'center' };
+
+/** A scrolling column of cards. */
+export function Page({ style, ...props }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      // A page of text alone must still scroll by keyboard.
+      tabIndex={0}
+      contentContainerStyle={[pageWidth, styles.page, style]}
+      {...props}
+    />
+  );
+}
+
+/**
+ * The frame of every screen. `back` marks an inner screen. `pinned` stays beneath the title.
+ * Pass `scroll={false}` when the children bring their own Page or EntryList.
+ */
+export function Screen({ title, back, action, pinned, scroll = true, children }) {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[{ paddingTop: top }, back && styles.ruled]}>
+        <Row gap="xs" style={[pageWidth, styles.header, back && styles.innerHeader]}>
+          {back && <IconButton icon={mdiArrowLeft} label="Back" onPress={goBack} />}
+          <Heading
+            level={1}
+            variant={back ? 'title' : 'page'}
+            color={colors.olive}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Heading>
+          {action}
+        </Row>
+      </View>
+      {pinned && <View style={[pageWidth, styles.pinned, back && styles.belowRule]}>{pinned}</View>}
+      {scroll ? <Page>{children}</Page> : children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  innerHeader: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.sm },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  title: { flex: 1 },
+  pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  belowRule: { paddingTop: space.md },
+  page: { gap: space.lg, padding: space.lg, paddingTop: space.md, paddingBottom: space.xl },
+});

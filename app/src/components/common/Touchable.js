@@ -1,0 +1,30 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { sizes } from '../../styles/theme';
+
+/** Whatever can be tapped: at least 44 points square, dimmed while pressed, and usable by keyboard. */
+export function Touchable({ role = 'button', label, style, onPress, disabled, ...props }) {
+  // react-native-web answers the space bar only on buttons.
+  function pressOnSpace(event) {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      onKeyDown={pressOnSpace}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.target, minHeight: sizes.target, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,3 @@
+export function ExpensesSection() {
+  return null;
+}

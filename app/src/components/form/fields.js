@@ -1,0 +1,58 @@
+import { parsePastDay } from '@dog-app/domain/calendar/parseDay';
+import { parseAmount } from '@dog-app/domain/money/parseAmount';
+import { parseChange, parseDecimal } from '@dog-app/domain/text/typedNumber';
+
+import { readClock } from '../../store/clock';
+import { ChangeField } from './ChangeField';
+import { CheckField, ChoiceField } from './Choices';
+import { DayField, WallTimeField } from './DateFields';
+import { SelectField } from './SelectField';
+import { TextField } from './TextField';
+
+// A field says how one value of a record is shown (`show`), edited (`Input`) and read back
+// (`read`, which gives `{ value }` or `{ error }`). The record's schema has the last word.
+// Each builder takes `(name, label, options)`; other options become the Input's props.
+
+const asText = (value) => String(value ?? '');
+const asTyped = (value) => ({ value });
+const emptyAsNull = (value) => ({ value: value === '' ? null : value });
+
+const builder = (Input, defaults) => (name, label, options) => {
+  const { show = asText, read = asTyped, ...props } = { ...defaults, ...options };
+  return { name, Input, show, read, props: { label, ...props } };
+};
+
+export const textField = builder(TextField);
+export const notesField = builder(TextField, { multiline: true });
+export const checkField = builder(CheckField, { show: Boolean });
+export const choiceField = builder(ChoiceField, { read: emptyAsNull });
+export const selectField = builder(SelectField, { read: emptyAsNull });
+export const wallTimeField = builder(WallTimeField);
+
+/** A date at most one day ahead. */
+export const pastDayField = builder(DayField, {
+  read: (text) => parsePastDay(text, readClock().today),
+});
+
+/** Any date, or none. */
+export const optionalDayField = builder(DayField, { optional: true, read: emptyAsNull });
+
+/** Pass `read` for units, such as `(text) => parseDecimal(text, { units: ['min'] })`. */
+export const numberField = builder(TextField, { inputMode: 'decimal', read: parseDecimal });
+
+export const amountField = (name, label, { currency, ...options }) =>
+  numberField(name, `${label} (${currency})`, {
+    show: (value) => (value % 1 ? value.toFixed(2) : asText(value)),
+    read: (text) => parseAmount(text, currency),
+    ...options,
+  });
+
+/** How much more or less. `parse` reads the size. */
+export const changeField = (name, label, { parse, ...options }) =>
+  builder(ChangeField, {
+    show: (value) => ({
+      text: value ? asText(Math.abs(value)) : '',
+      direction: value < 0 ? 'less' : 'more',
+    }),
+    read: ({ text, direction }) => parseChange(text, direction, parse),
+  })(name, label, options);

@@ -1,0 +1,3 @@
+export function DailyTrainingReminder() {
+  return null;
+}

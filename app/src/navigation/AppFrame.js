@@ -1,0 +1,39 @@
+import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DamageNotice } from '../components/settings/DamageNotice';
+import { colors, sizes } from '../styles/theme';
+import { PAGES } from './routes';
+import { BottomBar, Sidebar } from './TabMenu';
+
+/** Surrounds the stack with the menu, so that it stays in place on inner screens too. */
+export function AppFrame({ state, navigation, firstTab, children }) {
+  const isWide = useWindowDimensions().width >= sizes.wideScreen;
+  const { bottom, left, right } = useSafeAreaInsets();
+
+  const isAlone = PAGES.find(({ name }) => name === state.routes[state.index].name)?.alone;
+  const tabsRoute = state.routes.find(({ name }) => name === 'Tabs');
+  const menu = {
+    active: (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? firstTab,
+    onSelect: (screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen })),
+  };
+  const hasBottomBar = !isAlone && !isWide;
+
+  return (
+    <View style={[styles.frame, isWide && styles.wide, { paddingLeft: left, paddingRight: right }]}>
+      {!isAlone && isWide && <Sidebar {...menu} />}
+      <View role="main" style={[styles.main, !hasBottomBar && { paddingBottom: bottom }]}>
+        {children}
+        <DamageNotice />
+      </View>
+      {hasBottomBar && <BottomBar {...menu} bottomInset={bottom} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.page },
+  wide: { flexDirection: 'row' },
+  main: { flex: 1 },
+});

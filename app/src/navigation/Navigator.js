@@ -1,0 +1,100 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+import { CrashGuard } from '../components/common/CrashGuard';
+import { ownerDocuments } from '../store/documents';
+import { colors } from '../styles/theme';
+import { AppFrame } from './AppFrame';
+import { navigationRef } from './navigationRef';
+import { linking, PAGES, TABS } from './routes';
+import { loadLaterScreens, RouteScreen, useScreenComponent } from './screenComponents';
+
+// Phones have it on already. In a browser it puts hidden screens out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+const documentTitle = {
+  formatter: (options) => `${options?.title ?? 'Welcome'} · Dog Breed Matching`,
+};
+
+const guarded = ({ children, navigation }) => (
+  <CrashGuard onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+    {children}
+  </CrashGuard>
+);
+
+function chooseStart() {
+  const hasProfile = ownerDocuments.profile.get() !== null;
+  const hasDogs = ownerDocuments.dogs.get().length > 0;
+  return {
+    firstPage: hasProfile || hasDogs ? 'Tabs' : 'Welcome',
+    firstTab: hasDogs ? 'MyDogs' : 'Matches',
+  };
+}
+
+function TabScreens({ firstTab }) {
+  return (
+    <Tab.Navigator
+      initialRouteName={firstTab}
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      screenLayout={guarded}
+      tabBar={() => null}
+    >
+      {TABS.map(({ name, title }) => (
+        <Tab.Screen key={name} name={name} component={RouteScreen} options={{ title }} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function LaterBackground() {
+  const Background = useScreenComponent('Background');
+  return Background ? <Background /> : null;
+}
+
+export function Navigator() {
+  const [{ firstPage, firstTab }] = useState(chooseStart);
+  const [isReady, setIsReady] = useState(false);
+  useEffect(loadLaterScreens, []);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        initialRouteName={firstPage}
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        screenLayout={guarded}
+        layout={(props) => <AppFrame {...props} firstTab={firstTab} />}
+      >
+        <Stack.Screen name="Tabs">{() => <TabScreens firstTab={firstTab} />}</Stack.Screen>
+        {PAGES.map(({ name, title, animation }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={RouteScreen}
+            options={{ title, animation }}
+          />
+        ))}
+      </Stack.Navigator>
+      {isReady && <LaterBackground />}
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Without this the browser's page grows, instead of the screen's own list scrolling.
+  card: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import { Screen } from '../components/common/Screen';
+
+export function PaywallScreen() {
+  return <Screen title="Paywall" />;
+}

@@ -1,0 +1,81 @@
+import { mdiChartTimelineVariant, mdiHeartOutline, mdiPaw } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../components/common/Button';
+import { Disclaimer } from '../components/common/Disclaimer';
+import { Icon } from '../components/common/Icon';
+import { Column, Row } from '../components/common/Layout';
+import { Logo } from '../components/common/Logo';
+import { Page } from '../components/common/Screen';
+import { Heading, Text } from '../components/common/Text';
+import { startOverAt } from '../navigation/routes';
+import { colors, radius, sizes, space } from '../styles/theme';
+
+const PROMISES = [
+  [mdiHeartOutline, '42 breeds, ranked for you', 'Scored against your real week, with reasons.'],
+  [
+    mdiChartTimelineVariant,
+    'Twelve years ahead',
+    'See the year a match stops fitting, and the fix.',
+  ],
+  [mdiPaw, 'Then life together', 'Training, health, costs and reminders.'],
+];
+
+export function WelcomeScreen({ navigation }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Page style={[styles.page, { paddingTop: top + space.xl }]}>
+      <Column gap="xl" style={styles.story}>
+        <Column style={styles.hero}>
+          <Logo size={88} />
+          <Text variant="smallStrong" muted>
+            Dog Breed Matching
+          </Text>
+          <Heading level={1} variant="figure" color={colors.oliveDark} centered>
+            Find a dog that fits, for life
+          </Heading>
+        </Column>
+        <Column gap="lg">
+          {PROMISES.map(([icon, title, detail]) => (
+            <Row key={title} gap="md">
+              <View style={styles.icon}>
+                <Icon path={icon} />
+              </View>
+              <Column fill gap="none">
+                <Text variant="bodyStrong">{title}</Text>
+                <Text variant="small" muted>
+                  {detail}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Column>
+      <Column gap="sm">
+        <Text variant="small" muted centered>
+          Six quick steps. No account needed.
+        </Text>
+        <Button title="Start" onPress={() => navigation.navigate('Profile')} />
+        <Button
+          variant="outline"
+          title="I already have a dog"
+          onPress={() => startOverAt(navigation, 'MyDogs')}
+        />
+        <Button
+          variant="plain"
+          title="Restore a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <Disclaimer detail="Breed figures are typical ranges, and any one dog can fall outside them." />
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, maxWidth: sizes.form - 90, paddingHorizontal: space.xl, gap: space.xl },
+  story: { flexGrow: 1, justifyContent: 'center' },
+  hero: { alignItems: 'center' },
+  icon: { padding: 10, backgroundColor: colors.goodTint, borderRadius: radius.round },
+});

@@ -1,0 +1,3 @@
+import { ownerDocuments } from './documents';
+
+export const useProfile = ownerDocuments.profile.useValue;

@@ -1,0 +1,4 @@
+export function watchOtherTabs(onChange) {
+  window.addEventListener('storage', onChange);
+  return () => window.removeEventListener('storage', onChange);
+}

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import { exclusively, listDamagedSlots } from './shelf';
+
+// A source is `{ id, read }`: something stored, mirrored in memory once it has been asked for.
+
+export const useMirror = create(() => ({ values: {}, damaged: [], failure: null }));
+
+const mirrored = new Map();
+
+/** Shows new values, by source id, to the screens in one step. */
+export function publish(changed) {
+  const { values, damaged } = useMirror.getState();
+  const nowDamaged = listDamagedSlots();
+  useMirror.setState({
+    values: { ...values, ...changed },
+    damaged: nowDamaged.join() === damaged.join() ? damaged : nowDamaged,
+  });
+}
+
+/** Reads `sources` and publishes them. Call it from inside `exclusively`. */
+export async function mirror(sources) {
+  const values = await Promise.all(sources.map((source) => source.read()));
+  sources.forEach((source) => mirrored.set(source.id, source));
+  publish(Object.fromEntries(sources.map(({ id }, index) => [id, values[index]])));
+  return values;
+}
+
+export const mirrorAgain = () => mirror([...mirrored.values()]);
+
+export const valueOf = (source) => useMirror.getState().values[source.id];
+
+export async function loadSource(source) {
+  if (valueOf(source) === undefined) await exclusively(() => mirror([source]));
+  return valueOf(source);
+}
+
+export const reportFailure = (error) => useMirror.setState({ failure: error.message });
+
+/** The source's value, or undefined while it loads or when `source` is null. */
+export function useSource(source) {
+  useEffect(() => {
+    if (source) loadSource(source).catch(reportFailure);
+  }, [source]);
+  return useMirror(({ values }) => (source ? values[source.id] : undefined));
+}

@@ -1,0 +1,40 @@
+import { changeCurrencyOf } from '@dog-app/domain/money/changeCurrency';
+import { BASE_CURRENCY, currencies } from '@dog-app/domain/money/currencies';
+import { getLocales } from 'expo-localization';
+
+import { ownerDocuments } from './documents';
+import { replaceOwnerData } from './ownerData';
+
+const { profile, units } = ownerDocuments;
+
+function regionalUnits() {
+  const [{ regionCode }] = getLocales();
+  const regional = Object.keys(currencies).find((code) =>
+    currencies[code].regions.includes(regionCode),
+  );
+  return {
+    currency: regional ?? BASE_CURRENCY,
+    weightUnit: regionCode === 'US' ? 'lb' : 'kg',
+  };
+}
+
+// A profile's budget is in its own currency, so that one wins.
+function settle(stored, storedProfile) {
+  const base = stored ?? regionalUnits();
+  return { ...base, currency: storedProfile?.currency ?? base.currency };
+}
+
+/** `{ currency, weightUnit }`, from the device's region until the owner chooses. */
+export const useUnits = () => settle(units.useValue(), profile.useValue());
+
+export const getUnits = () => settle(units.get(), profile.get());
+
+/** Stores the units in use, with any `changes`, so that a new region cannot relabel stored amounts. */
+export const keepUnits = (changes) =>
+  units.update((stored) => ({ ...settle(stored, profile.get()), ...changes }));
+
+/** Changes the currency, and converts every stored amount if `convert`. */
+export const changeCurrency = (currency, { convert }) =>
+  replaceOwnerData((data) =>
+    changeCurrencyOf({ ...data, units: settle(data.units, data.profile) }, currency, { convert }),
+  );

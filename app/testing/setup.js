@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakeAsyncStorage'));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// React Navigation's stack still reads InteractionManager, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+// A screen's modules are compiled when a test first opens it.
+configure({ asyncUtilTimeout: 30_000 });

@@ -1,0 +1,27 @@
+import { LIMITS } from '../records/limits.js';
+import { convertMoney, currencies, roundMoney } from './currencies.js';
+
+/** `ownerData` in another currency, with its amounts converted if `convert`, or else their numbers kept. */
+export function changeCurrencyOf(ownerData, currency, { convert }) {
+  const { units, profile, lifeChanges, expenses } = ownerData;
+  const smallest = 10 ** -currencies[currency].decimals;
+
+  function restate(amount) {
+    if (!convert) return amount;
+    const size = convertMoney(Math.abs(amount), units.currency, currency);
+    if (size > LIMITS.amount) throw new Error(`An amount would be too large in ${currency}.`);
+    // An amount that rounded to nothing would no longer be a valid record.
+    return roundMoney(Math.sign(amount) * Math.max(size, smallest), currency);
+  }
+
+  return {
+    ...ownerData,
+    units: { ...units, currency },
+    profile: profile && { ...profile, currency, budgetYear: restate(profile.budgetYear) },
+    lifeChanges: lifeChanges.map((change) => ({
+      ...change,
+      budgetDelta: restate(change.budgetDelta),
+    })),
+    expenses: expenses.map((expense) => ({ ...expense, amount: restate(expense.amount) })),
+  };
+}

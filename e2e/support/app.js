@@ -1,0 +1,60 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test as base } from '@playwright/test';
+
+export { openApp, seedDevice } from './device.js';
+export { expect };
+
+/** Every test also fails on an uncaught error, or on a request to any host but the app's own. */
+export const test = base.extend({
+  async context({ context, baseURL }, provide) {
+    const faults = [];
+    context.on('weberror', (webError) => faults.push(webError.error().stack));
+    context.on('request', (request) => {
+      if (!request.url().startsWith(baseURL)) faults.push(`Request to ${request.url()}`);
+    });
+    await provide(context);
+    expect(faults).toEqual([]);
+  },
+});
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const tab = (scope, name) => scope.getByRole('tab', { name, exact: true });
+
+/** Text on the current screen; the screens beneath it stay in the page, hidden. */
+export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
+
+function findLayoutFaults() {
+  const controls =
+    'button, input, select, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=link]';
+  return [...document.querySelectorAll(controls)].flatMap((control) => {
+    const { width, height, right } = control.getBoundingClientRect();
+    const name = control.getAttribute('aria-label') ?? control.textContent;
+    if (!control.checkVisibility({ visibilityProperty: true })) return [];
+    if (Math.min(width, height) < 43.5) return [`${name}: ${width} × ${height}`];
+    return right > innerWidth + 1 ? [`${name}: past the right edge`] : [];
+  });
+}
+
+/**
+ * Expects nothing serious from axe, and every control to be 44 points and on screen.
+ * With SCREENSHOTS set to a folder, it also saves a picture called `name` there.
+ */
+export async function checkScreen(page, name) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    const ending = document.getAnimations().map(({ finished }) => finished);
+    await Promise.allSettled(ending);
+  });
+  // A toast slides in under script, and has too little contrast on the way.
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' ')}`);
+    expect(serious).toEqual([]);
+  }).toPass({ timeout: 20_000 });
+  expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+  if (process.env.SCREENSHOTS) {
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  }
+}
