@@ -61,6 +61,7 @@ export function* checkOwnerData(data) {
 
 /** What to show of `data` before one copy replaces another: the dogs' names and the size of each list. */
 export const summarizeOwnerData = (data) => ({
+  isEmpty: data.profile === null && LISTS.every((list) => data[list].length === 0),
   hasProfile: data.profile !== null,
   dogNames: data.dogs.map((dog) => dog.name),
   counts: Object.fromEntries(LISTS.map((list) => [list, data[list].length])),

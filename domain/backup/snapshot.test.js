@@ -119,6 +119,7 @@ test('another phone’s notification ids are left behind', () => {
 
 test('the summary names the dogs and counts each list', () => {
   assert.deepEqual(summarizeOwnerData(sampleOwner), {
+    isEmpty: false,
     hasProfile: true,
     dogNames: ['Zoë 🐕', 'ポチ'],
     counts: {

@@ -1,3 +1,41 @@
+import { useEffect } from 'react';
+
+import { navigationRef } from '../../navigation/navigationRef';
+import { checkToken, loadAccount, sendReceipt, useAccount } from '../../store/account';
+import { backUp, hasPendingBackup } from '../../store/backup';
+import { useEntitlement } from '../../store/billing';
+import { showError, showToast } from '../../utils/toast';
+
+const offer = (label, screen) => ({ label, onPress: () => navigationRef.navigate(screen) });
+
+// Being offline at launch is ordinary. Settings shows a backup that is still waiting.
+function mentionExpiry(error) {
+  if (error.code === 'signedOut') showToast(error.message, offer('Sign in', 'SignIn'));
+}
+
+async function catchUp() {
+  if (!hasPendingBackup()) return checkToken();
+  const outcome = await backUp();
+  if (outcome === 'done') showToast('Your waiting backup is done.');
+  if (outcome === 'conflict') showToast('Your backup needs a choice.', offer('Review', 'Restore'));
+}
+
+/** Resumes the session at launch, then retries a waiting backup and keeps the server's receipt current. */
 export function AccountWatcher() {
+  const account = useAccount();
+  const entitlement = useEntitlement();
+
+  useEffect(() => {
+    loadAccount().catch(showError);
+  }, []);
+
+  useEffect(() => {
+    if (account) catchUp().catch(mentionExpiry);
+  }, [account]);
+
+  useEffect(() => {
+    if (account) sendReceipt().catch(mentionExpiry);
+  }, [account, entitlement]);
+
   return null;
 }

@@ -1,0 +1,103 @@
+import { create } from 'zustand';
+
+import * as api from '../api/endpoints';
+import { ApiError } from '../api/errors';
+import { keychain } from '../services/keychain';
+import { billing } from './billing';
+import { eraseDeviceData } from './ownerData';
+import { startSyncFor, syncDocument, updateSync } from './syncState';
+
+export const useSession = create(() => ({ account: undefined, hasExpired: false }));
+
+/** `{ userId, email, token }`; null when signed out, and undefined for a moment after launch. */
+export const useAccount = () => useSession(({ account }) => account);
+
+const getAccount = () => useSession.getState().account;
+
+function endSession({ hasExpired = false } = {}) {
+  useSession.setState({ account: null, hasExpired });
+  return keychain.clear();
+}
+
+/** Signs out here at once. If the server cannot be told, the forgotten token expires by itself. */
+function abandon({ token }) {
+  api.postSignOut(token).catch(() => {});
+  return endSession();
+}
+
+// The device was erased, or another browser tab signed in to another account.
+syncDocument.subscribe((sync) => {
+  const account = getAccount();
+  if (account && account.userId !== sync?.userId) abandon(account).catch(() => {});
+});
+
+/** Finds the session that the last launch left. */
+export async function loadAccount() {
+  const sync = await syncDocument.load();
+  // A keychain that cannot be read now keeps its token for the next launch.
+  const account = await keychain
+    .read()
+    .then(JSON.parse)
+    .catch(() => null);
+  // An iPhone's keychain outlives a reinstall, which would leave an empty app signed in.
+  if (account && account.userId !== sync?.userId) await abandon(account);
+  else useSession.setState({ account, hasExpired: false });
+}
+
+/** Runs `call(account)`. If the server no longer takes its token, the user is signed out. */
+export async function asSignedIn(call) {
+  const account = getAccount();
+  if (!account) throw new ApiError('signedOut');
+  try {
+    return await call(account);
+  } catch (error) {
+    if (error.code === 'signedOut' && getAccount() === account)
+      await endSession({ hasExpired: true });
+    throw error;
+  }
+}
+
+export const checkToken = () => asSignedIn(({ token }) => api.getAccount(token));
+
+/** `form` is a checked `signInSchema`. */
+export async function signIn(form) {
+  const account = await api.postSignIn(form);
+  await startSyncFor(account.userId);
+  await keychain.write(JSON.stringify(account)).catch((cause) => {
+    throw new Error('This device could not store your sign-in. Try again.', { cause });
+  });
+  useSession.setState({ account, hasExpired: false });
+}
+
+export async function signOut() {
+  const account = getAccount();
+  await abandon(account);
+  await updateSync(account.userId, { status: 'idle' });
+}
+
+export async function deleteAccount({ eraseDevice }) {
+  await asSignedIn(({ token }) => api.deleteAccount(token));
+  await endSession();
+  await (eraseDevice ? eraseDeviceData() : syncDocument.update(() => null));
+}
+
+let acceptedReceipt = null;
+
+/**
+ * Makes sure that the server has the subscription's receipt, if there is one. Gives false if the
+ * server would not verify it, and so counts this subscriber's questions as free ones.
+ */
+export const sendReceipt = () =>
+  asSignedIn(async ({ token }) => {
+    const { receipt } = await billing.getEntitlement();
+    const sending = JSON.stringify([token, receipt]);
+    if (!receipt || sending === acceptedReceipt) return true;
+    try {
+      await api.putReceipt(token, receipt);
+    } catch (error) {
+      if (error.code === 'refused') return false;
+      throw error;
+    }
+    acceptedReceipt = sending;
+    return true;
+  });
