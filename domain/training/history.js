@@ -1,6 +1,6 @@
-import { dayNumber, shiftDay } from '../calendar/days.js';
+import { dayNumber, daysBetween, shiftDay } from '../calendar/days.js';
 
-// Every function here takes one dog's sessions, oldest first.
+// `sessions` is always one dog's sessions, oldest first.
 
 const WEEKS_CHARTED = 12;
 const THURSDAY = 3; // 1970-01-01, counting from Monday.
@@ -20,12 +20,15 @@ function firstIndexFrom(sessions, day) {
 export const sessionsBetween = (sessions, from, to) =>
   sessions.slice(firstIndexFrom(sessions, from), firstIndexFrom(sessions, shiftDay(to, 1)));
 
+/** The day of the week, from 0 for Monday. */
+export const weekdayIndex = (day) => (((dayNumber(day) + THURSDAY) % 7) + 7) % 7;
+
 /** The minutes of `sessions` added up. */
 export const sumMinutes = (sessions) => sessions.reduce((sum, { minutes }) => sum + minutes, 0);
 
 /** `{ start, minutes, sessionCount }` for the twelve Monday-to-Sunday weeks up to `today`, oldest first. */
 export function weeklyMinutes(sessions, today) {
-  const monday = shiftDay(today, -((dayNumber(today) + THURSDAY) % 7));
+  const monday = shiftDay(today, -weekdayIndex(today));
   return Array.from({ length: WEEKS_CHARTED }, (_, index) => {
     const start = shiftDay(monday, (index + 1 - WEEKS_CHARTED) * 7);
     const week = sessionsBetween(sessions, start, start === monday ? today : shiftDay(start, 6));
@@ -44,3 +47,22 @@ export function groupByDay(sessions) {
   }
   return days;
 }
+
+/** The `YYYY-MM` that is `count` months after `month`. */
+export function shiftMonth(month, count) {
+  const months = month.slice(0, 4) * 12 + (month.slice(5, 7) - 1) + count;
+  return `${Math.floor(months / 12)}-${String((months % 12) + 1).padStart(2, '0')}`;
+}
+
+/** Every day of `month` (`YYYY-MM`), as `{ day, sessions }`. */
+export function daysOfMonth(sessions, month) {
+  const first = `${month}-01`;
+  return Array.from({ length: daysBetween(first, `${shiftMonth(month, 1)}-01`) }, (_, index) => {
+    const day = shiftDay(first, index);
+    return { day, sessions: sessionsBetween(sessions, day, day) };
+  });
+}
+
+/** The sessions of one skill. */
+export const sessionsOfSkill = (sessions, skillId) =>
+  sessions.filter((session) => session.skillId === skillId);

@@ -64,7 +64,8 @@ export function buildLadder(sessions) {
   };
 }
 
-const everyStanding = (ladder) => [...ladder.rungs, ...ladder.everyday];
+/** Every rung, then every everyday item. */
+export const everyStanding = (ladder) => [...ladder.rungs, ...ladder.everyday];
 
 /** The rung or everyday item for `skillId`, or undefined when there is no such skill. */
 export const findStanding = (ladder, skillId) =>

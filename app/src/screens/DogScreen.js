@@ -1,6 +1,11 @@
+import { mdiPencilOutline } from '@mdi/js';
+import { useEffect, useState } from 'react';
+
+import { IconButton } from '../components/common/Button';
 import { MissingScreen } from '../components/common/MissingScreen';
 import { Screen } from '../components/common/Screen';
 import { SegmentedTabs } from '../components/common/SegmentedTabs';
+import { DogForm } from '../components/dogs/DogForm';
 import { ExpensesSection } from '../components/expenses/ExpensesSection';
 import { HealthSection } from '../components/health/HealthSection';
 import { RemindersSection } from '../components/reminders/RemindersSection';
@@ -24,6 +29,15 @@ const SECTIONS = {
 
 export function DogScreen({ navigation, route: { params } }) {
   const dog = useDog(params.dogId);
+  const [wasHere] = useState(Boolean(dog));
+  const [isEditing, setIsEditing] = useState(false);
+
+  const isDeleted = wasHere && !dog;
+  useEffect(() => {
+    if (isDeleted) navigation.popTo('Tabs', { screen: 'MyDogs' });
+  }, [isDeleted, navigation]);
+
+  if (isDeleted) return null;
   if (!dog) return <MissingScreen message="This dog is not on this device." />;
 
   const section = Object.keys(SECTIONS).find((key) => key === params.section) ?? 'training';
@@ -33,6 +47,13 @@ export function DogScreen({ navigation, route: { params } }) {
       back
       title={dog.name}
       scroll={false}
+      action={
+        <IconButton
+          icon={mdiPencilOutline}
+          label={`Edit ${dog.name}`}
+          onPress={() => setIsEditing(true)}
+        />
+      }
       pinned={
         <SegmentedTabs
           label="Records"
@@ -43,6 +64,7 @@ export function DogScreen({ navigation, route: { params } }) {
       }
     >
       <Section key={dog.id} dog={dog} />
+      {isEditing && <DogForm dog={dog} onClose={() => setIsEditing(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,43 @@
-import { Screen } from '../components/common/Screen';
+import { LIMITS } from '@dog-app/domain/records/limits';
+import { mdiDogSide, mdiPlus } from '@mdi/js';
+import { useState } from 'react';
 
-export function MyDogsScreen() {
-  return <Screen title="MyDogs" />;
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { Screen } from '../components/common/Screen';
+import { DogCard } from '../components/dogs/DogCard';
+import { DogForm } from '../components/dogs/DogForm';
+import { TOO_MANY_DOGS, useDogs } from '../store/dogs';
+import { showError } from '../utils/toast';
+
+export function MyDogsScreen({ navigation }) {
+  const dogs = useDogs();
+  const [form, setForm] = useState(null);
+
+  const add = () =>
+    dogs.length < LIMITS.dogs ? setForm({}) : showError({ message: TOO_MANY_DOGS });
+  const addButton = <Button small icon={mdiPlus} title="Add a dog" onPress={add} />;
+
+  return (
+    <Screen title="My Dogs" action={dogs.length > 0 && addButton}>
+      {dogs.length === 0 && (
+        <EmptyState
+          icon={mdiDogSide}
+          title="Who do you live with?"
+          message="Add your dog to start the training ladder, and to keep their health, costs and reminders in one place."
+        >
+          {addButton}
+        </EmptyState>
+      )}
+      {dogs.map((dog) => (
+        <DogCard
+          key={dog.id}
+          dog={dog}
+          onOpen={() => navigation.navigate('Dog', { dogId: dog.id })}
+          onEdit={() => setForm({ dog })}
+        />
+      ))}
+      {form && <DogForm dog={form.dog} onClose={() => setForm(null)} />}
+    </Screen>
+  );
 }

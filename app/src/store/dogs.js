@@ -1,5 +1,44 @@
-import { ownerDocuments } from './documents';
+import { LIMITS } from '@dog-app/domain/records/limits';
+import { withoutRecord, withRecord } from '@dog-app/domain/records/lists';
+import { dogSchema } from '@dog-app/domain/records/schemas';
+import * as v from 'valibot';
 
-export const useDogs = ownerDocuments.dogs.useValue;
+import { ownerDocuments } from './documents';
+import { deleteEntriesOf, useEntries } from './entries';
+import { clearTimer } from './training';
+
+const { dogs, reminders } = ownerDocuments;
+
+export const useDogs = dogs.useValue;
 
 export const useDog = (dogId) => useDogs().find(({ id }) => id === dogId);
+
+export const TOO_MANY_DOGS = `The app holds at most ${LIMITS.dogs} dogs. Delete one to add another.`;
+
+/** Adds the dog, or replaces the one with its id. */
+export function saveDog(record) {
+  return dogs.update((stored) => {
+    const next = withRecord(stored, v.parse(dogSchema, record));
+    if (next.length > stored.length && next.length > LIMITS.dogs) throw new Error(TOO_MANY_DOGS);
+    return next;
+  });
+}
+
+/** How many records of each kind would be deleted with the dog. A count is undefined while it loads. */
+export function useRecordCounts(dogId) {
+  return {
+    sessions: useEntries('sessions', dogId)?.length,
+    healthEntries: useEntries('healthEntries', dogId)?.length,
+    expenses: useEntries('expenses', dogId)?.length,
+    reminders: reminders.useValue().filter((reminder) => reminder.dogId === dogId).length,
+  };
+}
+
+/** Deletes the dog and all that is theirs. Notifications follow the reminders, so they stop too. */
+export async function deleteDog(dogId) {
+  // Once the dog is gone, nothing more can be saved for them.
+  await dogs.update((stored) => withoutRecord(stored, dogId));
+  await deleteEntriesOf(dogId);
+  await reminders.update((stored) => stored.filter((reminder) => reminder.dogId !== dogId));
+  await clearTimer(dogId);
+}

@@ -1,3 +1,125 @@
-export function TrainingSection() {
-  return null;
+import { sessionsOfSkill } from '@dog-app/domain/training/history';
+import { findStanding } from '@dog-app/domain/training/ladder';
+import { focusOf } from '@dog-app/domain/training/plan';
+import { mdiCalendarMonthOutline, mdiFormatListBulleted, mdiPlus, mdiStairsUp } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTraining } from '../../store/training';
+import { space } from '../../styles/theme';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Row } from '../common/Layout';
+import { Loading } from '../common/Spinner';
+import { DailyTrainingReminder } from '../reminders/DailyTrainingReminder';
+import { Ladder } from './Ladder';
+import { LogFilter } from './LogFilter';
+import { MonthCalendar } from './MonthCalendar';
+import { SessionList } from './SessionList';
+import { StreakCard } from './StreakCard';
+import { TodayCard } from './TodayCard';
+import { useSessionEditor } from './useSessionEditor';
+import { ViewTabs } from './ViewTabs';
+import { WeeklyChart } from './WeeklyChart';
+
+const VIEWS = [
+  { key: 'ladder', title: 'Ladder', icon: mdiStairsUp },
+  { key: 'calendar', title: 'Calendar', icon: mdiCalendarMonthOutline },
+  { key: 'log', title: 'Log', icon: mdiFormatListBulleted },
+];
+
+function Training({ dog, training }) {
+  const { sessions, ladder, today } = training;
+  const navigation = useNavigation();
+  const openSkill = ({ id }) => navigation.navigate('Skill', { dogId: dog.id, skillId: id });
+  const editor = useSessionEditor({ dog, ladder, onOpenSkill: openSkill });
+
+  const [view, setView] = useState('ladder');
+  const [chosenSkillId, setChosenSkillId] = useState('');
+  // The filter lets go once its skill's last session is deleted.
+  const skillId = findStanding(ladder, chosenSkillId)?.sessionCount ? chosenSkillId : '';
+  const listed = useMemo(() => {
+    if (view !== 'log') return [];
+    return skillId ? sessionsOfSkill(sessions, skillId) : sessions;
+  }, [view, sessions, skillId]);
+
+  const list = useRef(null);
+  const overviewHeight = useRef(0);
+  function showView(next) {
+    setView(next);
+    // The view starts near the foot of the screen, so bring it up once it is drawn.
+    requestAnimationFrame(() =>
+      list.current?.scrollToOffset({ offset: overviewHeight.current + space.xl }),
+    );
+  }
+
+  const header = (
+    <>
+      <Row
+        wrap
+        gap="md"
+        style={styles.overview}
+        onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
+      >
+        <StreakCard training={training} style={styles.half} />
+        <TodayCard
+          dog={dog}
+          training={training}
+          editor={editor}
+          onOpenSkill={openSkill}
+          style={styles.half}
+        />
+      </Row>
+      <ViewTabs label="Training" views={VIEWS} value={view} onChange={showView} />
+      {view === 'ladder' && (
+        <>
+          <Ladder ladder={ladder} onOpenSkill={openSkill} />
+          <DailyTrainingReminder dog={dog} />
+        </>
+      )}
+      {view === 'calendar' && (
+        <>
+          <MonthCalendar training={training} editor={editor} />
+          <WeeklyChart training={training} />
+        </>
+      )}
+      {view === 'log' && sessions.length > 0 && (
+        <LogFilter training={training} value={skillId} onChange={setChosenSkillId} />
+      )}
+      {view === 'log' && sessions.length === 0 && (
+        <EmptyState message={`No sessions yet. A few minutes with ${dog.name} is a fine start.`}>
+          <Button
+            icon={mdiPlus}
+            title="Add the first session"
+            onPress={() => editor.add(focusOf(ladder).skill)}
+          />
+        </EmptyState>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <SessionList
+        ref={list}
+        testID="training"
+        sessions={listed}
+        today={today}
+        header={header}
+        onEdit={editor.edit}
+      />
+      {editor.form}
+    </>
+  );
 }
+
+export function TrainingSection({ dog }) {
+  const training = useTraining(dog.id);
+  return training ? <Training dog={dog} training={training} /> : <Loading />;
+}
+
+const styles = StyleSheet.create({
+  overview: { alignItems: 'stretch' },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

@@ -1,0 +1,76 @@
+import { countOf } from '@dog-app/domain/text/words';
+import { describeStreak, weekdayName } from '@dog-app/domain/training/describe';
+import { mdiFire, mdiPaw } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+
+import { colors, space, tones } from '../../styles/theme';
+import { Card } from '../common/Card';
+import { Column, Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { Emblem } from './Emblem';
+
+function LastSeven({ days, today }) {
+  const trainedOn = days.filter(({ trained }) => trained).map(({ day }) => weekdayName(day));
+  return (
+    <Row
+      spread
+      gap="none"
+      accessible
+      role="img"
+      aria-label={`Days trained in the last seven: ${trainedOn.join(', ') || 'none'}`}
+    >
+      {days.map(({ day, trained }) => (
+        <Column key={day} gap="none" style={styles.day}>
+          <Emblem
+            size={30}
+            icon={trained && mdiPaw}
+            color={colors.onOlive}
+            ground={trained ? colors.olive : colors.oliveFaint}
+            ring={trained || day === today ? colors.olive : colors.oliveFaint}
+          />
+          <Text variant={day === today ? 'captionStrong' : 'caption'} muted numberOfLines={1}>
+            {day === today ? 'Today' : weekdayName(day).slice(0, 3)}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function StreakCard({ training: { streak, today }, style }) {
+  const { color, tint } = streak.current > 0 ? tones.warning : tones.neutral;
+  return (
+    <Card style={[styles.card, style]}>
+      <Row spread wrap>
+        <Row accessible role="group" aria-label={`Streak: ${countOf(streak.current, 'day')}`}>
+          <Emblem icon={mdiFire} size={40} color={color} ground={tint} />
+          <Row style={styles.count}>
+            <Text variant="figure" color={colors.oliveDark}>
+              {streak.current}
+            </Text>
+            <Text variant="bodyStrong" color={colors.oliveDark}>
+              day streak
+            </Text>
+          </Row>
+        </Row>
+        <Column gap="none" style={styles.records}>
+          <Text variant="small" muted>
+            Best: {countOf(streak.best, 'day')}
+          </Text>
+          <Text variant="small" muted>
+            {streak.daysOfLastSeven} of the last 7
+          </Text>
+        </Column>
+      </Row>
+      <LastSeven days={streak.lastSeven} today={today} />
+      <Text variant="small">{describeStreak(streak)}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'space-between', gap: space.sm, paddingVertical: space.md },
+  count: { alignItems: 'baseline' },
+  records: { alignItems: 'flex-end' },
+  day: { flexShrink: 1, alignItems: 'center', gap: 2 },
+});
