@@ -1,5 +1,5 @@
-/** A title with its letter case and spacing set aside, so that "rabies " is "Rabies". */
-export const titleKey = (title) => title.trim().toLowerCase().replace(/\s+/g, ' ');
+// Letter case and spacing are set aside, so that "rabies " is "Rabies".
+const titleKey = (title) => title.trim().toLowerCase().replace(/\s+/g, ' ');
 
 const supersedes = (entry, other) =>
   entry.date === other.date
@@ -18,4 +18,21 @@ export function outstandingDueDates(healthEntries) {
   return [...latestByTitle.values()]
     .filter((entry) => entry.nextDue)
     .sort((a, b) => (a.nextDue < b.nextDue ? -1 : a.nextDue > b.nextDue ? 1 : 0));
+}
+
+/** The id of the reminder for an entry's due date, so that it can have only one. */
+export const reminderIdFor = (entry) => `due-${entry.id}`.slice(0, 64);
+
+/** `reminders`, with those finished whose due date `saved` supersedes. A repeating one goes on. */
+export function finishSupersededReminders(reminders, healthEntries, saved) {
+  if (saved.type === 'weight') return reminders;
+  const key = titleKey(saved.title);
+  const ended = new Set(
+    healthEntries
+      .filter((entry) => entry.nextDue && entry.date < saved.date && titleKey(entry.title) === key)
+      .map(reminderIdFor),
+  );
+  const isEnded = ({ id, repeat, done }) => ended.has(id) && repeat === 'none' && !done;
+  if (!reminders.some(isEnded)) return reminders;
+  return reminders.map((reminder) => (isEnded(reminder) ? { ...reminder, done: true } : reminder));
 }

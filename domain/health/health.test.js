@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { shiftDay } from '../calendar/days.js';
-import { outstandingDueDates } from './dueDates.js';
-import { MOST_TREND_POINTS, weightTrend } from './trend.js';
-import { describeWeightChange, formatWeight, fromKilograms, toKilograms } from './weight.js';
+import { finishSupersededReminders, outstandingDueDates, reminderIdFor } from './dueDates.js';
+import { MOST_TREND_POINTS, weightAxis, weightTrend } from './trend.js';
+import { describeWeightChange, formatWeight, fromKilograms, parseWeight } from './weight.js';
 
 const weighing = (date, weightKg) => ({
   id: date,
@@ -20,14 +20,24 @@ const jab = (title, date, nextDue = null) => ({ type: 'vaccination', title, date
 test('a weight reads in either unit', () => {
   assert.equal(formatWeight(4.5, 'kg'), '4.5 kg');
   assert.equal(formatWeight(4.5, 'lb'), '9.92 lb');
-  assert.equal(toKilograms(10, 'lb'), 4.536);
+});
+
+test('a weight is read as people type it', () => {
+  for (const text of ['4,5', '4.500', ' 4.5 kg ', '4,5KG']) {
+    assert.deepEqual(parseWeight(text, 'kg'), { value: 4.5 });
+  }
+  assert.deepEqual(parseWeight('4.5 kg', 'lb'), { value: 4.5 });
+  assert.deepEqual(parseWeight('10', 'lb'), { value: 4.536 });
+  assert.deepEqual(parseWeight('10 lbs.', 'kg'), { value: 4.536 });
+  assert.match(parseWeight(' ', 'kg').error, /Enter a weight/);
+  assert.match(parseWeight('2 stone', 'kg').error, /stone/);
 });
 
 test('a weight typed to two decimals is shown as it was typed', () => {
   const typed = fc.integer({ min: 50, max: 26_450 }).map((hundredths) => hundredths / 100);
   fc.assert(
     fc.property(typed, fc.constantFrom('kg', 'lb'), (value, unit) => {
-      assert.equal(fromKilograms(toKilograms(value, unit), unit), value);
+      assert.equal(fromKilograms(parseWeight(`${value}`, unit).value, unit), value);
     }),
     { seed: 1 },
   );
@@ -96,4 +106,33 @@ test('a later entry with the same title supersedes a due date', () => {
   ];
   assert.deepEqual(outstandingDueDates(entries), [worming, rabies]);
   assert.deepEqual(outstandingDueDates(entries.reverse()), [worming, rabies]);
+});
+
+test('a later entry finishes the reminder for the date that it supersedes', () => {
+  const first = { ...jab('Rabies', '2026-01-10', '2027-01-10'), id: 'first' };
+  const other = { ...jab('Worming', '2026-01-10', '2027-01-10'), id: 'other' };
+  const booster = { ...jab('rabies', '2027-01-06'), id: 'booster' };
+  const doneAfter = (saved, repeat) =>
+    finishSupersededReminders(
+      [first, other].map((entry) => ({ id: reminderIdFor(entry), repeat, done: false })),
+      [first, other, booster],
+      saved,
+    ).map(({ done }) => done);
+  assert.deepEqual(doneAfter(booster, 'none'), [true, false]);
+  assert.deepEqual(doneAfter(booster, 'yearly'), [false, false]);
+  assert.deepEqual(doneAfter(first, 'none'), [false, false]);
+});
+
+test('the axis spans any weights in two to five values', () => {
+  const weight = fc.integer({ min: 50, max: 26_455 }).map((hundredths) => hundredths / 100);
+  assert.deepEqual(weightAxis([4.5, 6.2]), [4.5, 5, 5.5, 6, 6.5]);
+  fc.assert(
+    fc.property(weight, weight, fc.boolean(), (first, second, isFlat) => {
+      const weights = [first, isFlat ? first : second];
+      const axis = weightAxis(weights);
+      assert.ok(axis.length >= 2 && axis.length <= 5);
+      assert.ok(weights.every((value) => value >= axis[0] && value <= axis.at(-1)));
+    }),
+    { seed: 1 },
+  );
 });

@@ -1,11 +1,10 @@
 import { dayNumber } from '../calendar/days.js';
+import { byDate } from '../records/lists.js';
 
 const TIME_SLICES = 30;
 
 /** The most points that a trend holds: each slice's lightest and heaviest, and both ends. */
 export const MOST_TREND_POINTS = 2 * TIME_SLICES + 2;
-
-const oldestFirst = (a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0);
 
 // A long history is thinned to what a phone can draw apart. Every peak and dip survives.
 function keepOutline(weighings, positionOf) {
@@ -25,7 +24,7 @@ function keepOutline(weighings, positionOf) {
  * real time, and are empty below two weighings. Weighings of one day keep their order.
  */
 export function weightTrend(healthEntries) {
-  const weighings = healthEntries.filter((entry) => entry.type === 'weight').sort(oldestFirst);
+  const weighings = healthEntries.filter((entry) => entry.type === 'weight').sort(byDate);
   const count = weighings.length;
   if (count < 2) return { count, points: [] };
 
@@ -43,4 +42,18 @@ export function weightTrend(healthEntries) {
       return { id, date, weightKg, x: positionOf(weighing) };
     }),
   };
+}
+
+const AXIS_STEPS = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100];
+
+/** Two to five round values that span `weights`, lowest first. A tiny change is not drawn as a cliff. */
+export function weightAxis(weights) {
+  const [lightest, heaviest] = [Math.min(...weights), Math.max(...weights)];
+  const margin = Math.max(0, heaviest / 10 - (heaviest - lightest)) / 2;
+  const [low, high] = [lightest - margin, heaviest + margin];
+  const stepsFor = (size) => Math.ceil(high / size) - Math.floor(low / size);
+  const step = AXIS_STEPS.find((size) => stepsFor(size) <= 4);
+  return Array.from({ length: stepsFor(step) + 1 }, (_, index) =>
+    Number(((Math.floor(low / step) + index) * step).toFixed(1)),
+  );
 }

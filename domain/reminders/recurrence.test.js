@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { isOverdue, orderReminders } from './agenda.js';
 import { markDone, reminderTiming } from './recurrence.js';
-import { localInstant, localWallTime } from './wallClock.js';
+import { localInstant, localWallTime, nextTimeAt, nextWholeHour } from './wallClock.js';
 
 const reminder = (repeat, dueAt) => reminderTiming({ repeat, dueAt });
 
@@ -73,4 +73,11 @@ test('a wall time is the same on the clock either side of a clock change', (cont
   const [before, after] = ['2027-04-03T09:00', '2027-04-04T09:00'].map(localInstant);
   assert.equal((after - before) / 3_600_000, 25);
   assert.equal(localWallTime(new Date(after)), '2027-04-04T09:00');
+});
+
+test('a suggested time is always still to come', () => {
+  assert.equal(nextWholeHour('2027-01-06T08:00'), '2027-01-06T09:00');
+  assert.equal(nextWholeHour('2027-12-31T23:10'), '2028-01-01T00:00');
+  assert.equal(nextTimeAt('18:00', '2027-01-06T17:59'), '2027-01-06T18:00');
+  assert.equal(nextTimeAt('18:00', '2027-01-06T18:00'), '2027-01-07T18:00');
 });

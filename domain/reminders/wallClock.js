@@ -1,4 +1,5 @@
-import { localDay, localNoon } from '../calendar/days.js';
+import { localDay, localNoon, shiftDay } from '../calendar/days.js';
+import { formatNearDay } from '../calendar/format.js';
 
 // A wall time is `YYYY-MM-DDTHH:mm`. Two of them compare as strings.
 
@@ -21,3 +22,15 @@ export const localWallTime = (date) =>
 /** The instant, in milliseconds, at which the device's clock shows `wallTime`. */
 export const localInstant = (wallTime) =>
   localNoon(dayOf(wallTime)).setHours(...timeOf(wallTime).split(':').map(Number));
+
+/** The first wall time after `now` at which the clock shows `time`. */
+export const nextTimeAt = (time, now) =>
+  wallTimeAt(shiftDay(dayOf(now), time > timeOf(now) ? 0 : 1), time);
+
+/** The first whole hour after `now`. */
+export const nextWholeHour = (now) =>
+  nextTimeAt(`${String((Number(now.slice(11, 13)) + 1) % 24).padStart(2, '0')}:00`, now);
+
+/** "Today at 09:00" or "6 Feb 2027 at 09:00". */
+export const formatWallTime = (wallTime, now) =>
+  `${formatNearDay(dayOf(wallTime), dayOf(now))} at ${timeOf(wallTime)}`;

@@ -1,3 +1,87 @@
-export function ExpensesSection() {
-  return null;
+import { formatNearDay } from '@dog-app/domain/calendar/format';
+import { formatMoney } from '@dog-app/domain/money/currencies';
+import { EXPENSE_CATEGORIES } from '@dog-app/domain/records/choices';
+import {
+  mdiBowlMixOutline,
+  mdiContentCut,
+  mdiHomeHeart,
+  mdiPlus,
+  mdiReceiptTextOutline,
+  mdiSchoolOutline,
+  mdiShieldCheckOutline,
+  mdiStethoscope,
+  mdiTennisBall,
+} from '@mdi/js';
+import { useMemo, useState } from 'react';
+
+import { readClock, useToday } from '../../store/clock';
+import { useEntries } from '../../store/entries';
+import { useUnits } from '../../store/units';
+import { newId } from '../../utils/newId';
+import { Button } from '../common/Button';
+import { SectionHeading } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { EntryList, EntryRow } from '../common/EntryList';
+import { Spinner } from '../common/Spinner';
+import { ExpenseForm } from './ExpenseForm';
+import { HorizonLink } from './HorizonLink';
+import { SpendingCard } from './SpendingCard';
+
+const ICONS = {
+  food: mdiBowlMixOutline,
+  vet: mdiStethoscope,
+  grooming: mdiContentCut,
+  insurance: mdiShieldCheckOutline,
+  training: mdiSchoolOutline,
+  gear: mdiTennisBall,
+  boarding: mdiHomeHeart,
+  other: mdiReceiptTextOutline,
+};
+
+export function ExpensesSection({ dog }) {
+  const expenses = useEntries('expenses', dog.id);
+  const today = useToday();
+  const { currency } = useUnits();
+  const [editing, setEditing] = useState(null);
+  const rows = useMemo(() => expenses && [...expenses].reverse(), [expenses]);
+  if (!rows) return <Spinner />;
+
+  const spending = { expenses, today, currency };
+  const add = () =>
+    setEditing({ isNew: true, expense: { id: newId(), dogId: dog.id, date: readClock().today } });
+
+  return (
+    <>
+      <EntryList
+        rows={rows}
+        header={
+          <>
+            <SectionHeading
+              title="Expenses"
+              action={<Button small icon={mdiPlus} title="Add expense" onPress={add} />}
+            />
+            <SpendingCard {...spending}>
+              {dog.breedId && <HorizonLink dog={dog} {...spending} />}
+            </SpendingCard>
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={mdiReceiptTextOutline}
+            message={`Add what you spend on ${dog.name} to see where the money goes.`}
+          />
+        }
+        renderRow={(expense) => (
+          <EntryRow
+            icon={ICONS[expense.category]}
+            title={EXPENSE_CATEGORIES[expense.category]}
+            detail={[formatNearDay(expense.date, today), expense.note].filter(Boolean).join(' · ')}
+            figure={formatMoney(expense.amount, currency)}
+            onPress={() => setEditing({ expense })}
+          />
+        )}
+      />
+      {editing && <ExpenseForm {...editing} currency={currency} onClose={() => setEditing(null)} />}
+    </>
+  );
 }

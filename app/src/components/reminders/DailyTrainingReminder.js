@@ -1,3 +1,37 @@
-export function DailyTrainingReminder() {
-  return null;
+import { nextTimeAt, timeOf } from '@dog-app/domain/reminders/wallClock';
+import { mdiBellOutline, mdiBellRingOutline } from '@mdi/js';
+
+import { readWallTime, useReminders } from '../../store/reminders';
+import { Button } from '../common/Button';
+import { PermissionBanner } from './PermissionBanner';
+import { useReminderForm } from './useReminderForm';
+
+const DAILY_TRAINING = { kind: 'training', repeat: 'daily' };
+
+/** Offers a daily training reminder, or opens the one that the dog has. */
+export function DailyTrainingReminder({ dog }) {
+  const form = useReminderForm(dog);
+  const reminder = useReminders(dog.id).find(
+    ({ kind, repeat }) => kind === DAILY_TRAINING.kind && repeat === DAILY_TRAINING.repeat,
+  );
+  const add = () =>
+    form.add({
+      ...DAILY_TRAINING,
+      title: 'Time to train',
+      dueAt: nextTimeAt('18:00', readWallTime()),
+    });
+
+  return (
+    <>
+      <Button
+        small
+        variant="plain"
+        icon={reminder ? mdiBellRingOutline : mdiBellOutline}
+        title={reminder ? `Daily reminder at ${timeOf(reminder.dueAt)}` : 'Remind me daily'}
+        onPress={reminder ? () => form.edit(reminder) : add}
+      />
+      {reminder && <PermissionBanner />}
+      {form.dialog}
+    </>
+  );
 }

@@ -11,14 +11,16 @@ const fingerprintOf = ({ title, body, repeat, at }) =>
 
 /**
  * A function that brings `notifier` in step with the `{ reminders, dogs }` that `readRecords`
- * gives. Calls run one after another, each on the records as they then are.
+ * gives. Calls run one after another, each on the records as they then are. With `afresh`,
+ * it sets again the alerts that are already waiting.
  */
 export function createAlertSync(notifier, readRecords) {
   // Empty at launch, so every alert is set again: a forced stop on Android drops the alarms
   // but leaves them listed.
   const fingerprints = new Map();
 
-  async function sync() {
+  async function sync({ afresh = false } = {}) {
+    if (afresh) fingerprints.clear();
     const [pending, shown, permission] = await Promise.all([
       notifier.pending(),
       notifier.shown(),
@@ -34,8 +36,7 @@ export function createAlertSync(notifier, readRecords) {
       const body = `${REMINDER_KINDS[kind]} reminder for ${dogs.get(dogId).name}`;
       return { ...alert, dogId, title, body };
     };
-    const canArrive = permission === 'granted' || !notifier.needsPermission;
-    const planned = byId(canArrive ? planAlerts([...reminders.values()], now).map(withWords) : []);
+    const planned = byId(planAlerts([...reminders.values()], now).map(withWords));
 
     const isStillDue = ({ reminderId }) =>
       reminders.has(reminderId) && isOverdue(reminders.get(reminderId), now);
@@ -49,6 +50,8 @@ export function createAlertSync(notifier, readRecords) {
     for (const alert of shown) {
       if (!isStillDue(alert)) await notifier.dismiss(alert.id);
     }
+    if (notifier.needsPermission && permission !== 'granted') return;
+
     const waiting = byId(pending);
     for (const [id, alert] of planned) {
       const fingerprint = fingerprintOf(alert);
@@ -59,5 +62,5 @@ export function createAlertSync(notifier, readRecords) {
   }
 
   let latest = Promise.resolve();
-  return () => (latest = latest.then(sync, sync));
+  return (options) => (latest = latest.catch(() => {}).then(() => sync(options)));
 }

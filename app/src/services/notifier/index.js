@@ -6,8 +6,8 @@ import { createPhoneNotifier } from './phoneNotifier';
  * - `schedule(alert)`, `cancel(id)` and `pending()` manage the alerts that are waiting.
  * - `shown()` and `dismiss(id)` manage those that have arrived.
  * - `permissionStatus()` and `requestPermission()` give 'granted', 'denied' or 'undetermined'.
- *   `needsPermission` says whether anything can arrive without it. `openSettings` is absent
- *   where the app cannot link there.
+ *   `needsPermission` says whether anything can arrive without it. `openSettings` and
+ *   `openAlarmSettings` are absent where there is nothing to link to.
  * - `onOpen(listener)` reports each tapped alert, and returns a function that stops it.
  * - `onShownInPage(listener)`, absent on phones, reports the alerts that the page must show itself.
  */

@@ -58,6 +58,12 @@ export function createPhoneNotifier() {
       return (await Notifications.requestPermissionsAsync()).status;
     },
     openSettings: () => Linking.openSettings(),
+    // From Android 12, an alarm may be late until the owner allows exact ones.
+    ...(Platform.OS === 'android' &&
+      Platform.Version >= 31 && {
+        openAlarmSettings: () =>
+          Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+      }),
 
     async schedule({ id, title, body, ...data }) {
       await ensureChannel();

@@ -1,0 +1,40 @@
+import { formatDay } from '@dog-app/domain/calendar/format';
+import { formatMoney } from '@dog-app/domain/money/currencies';
+import { EXPENSE_CATEGORIES } from '@dog-app/domain/records/choices';
+import { expenseSchema } from '@dog-app/domain/records/schemas';
+
+import { deleteEntry } from '../../store/entries';
+import { saveExpense } from '../../store/expenses';
+import { showToast } from '../../utils/toast';
+import { amountField, choiceField, notesField, pastDayField } from '../form/fields';
+import { FormDialog } from '../form/FormDialog';
+
+const fieldsFor = (currency) => [
+  amountField('amount', 'Amount', { currency }),
+  choiceField('category', 'Category', { options: EXPENSE_CATEGORIES }),
+  pastDayField('date', 'Date'),
+  notesField('note', 'Note'),
+];
+
+export function ExpenseForm({ expense, isNew, currency, onClose }) {
+  return (
+    <FormDialog
+      title={isNew ? 'Add an expense' : 'Edit expense'}
+      schema={expenseSchema}
+      fields={fieldsFor(currency)}
+      record={expense}
+      deletion={
+        !isNew && {
+          title: 'Delete this expense?',
+          message: `${formatMoney(expense.amount, currency)} on ${formatDay(expense.date)} will be removed from your totals.`,
+          onConfirm: () => deleteEntry('expenses', expense),
+        }
+      }
+      onSave={async (record) => {
+        await saveExpense(record);
+        showToast(`Saved ${formatMoney(record.amount, currency)}`);
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { MONTHS_NEEDED, yearlyCostFromExpenses } from '@dog-app/domain/expenses/yearlyCost';
+import { formatMoney } from '@dog-app/domain/money/currencies';
+import { mdiChartTimelineVariant } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useAccess } from '../../store/billing';
+import { Button } from '../common/Button';
+import { SettingsRow } from '../common/SettingsRow';
+
+/** Says what this spending does to the Horizon of the dog's breed, and leads there. */
+export function HorizonLink({ dog, expenses, today, currency }) {
+  const navigation = useNavigation();
+  const { rebasedCost } = useAccess();
+  const description = useMemo(() => {
+    if (!rebasedCost) return 'A subscription bases it on your spending.';
+    const spending = yearlyCostFromExpenses(expenses, today);
+    return spending
+      ? `${formatMoney(spending.yearlyCost, currency)} a year at your rate of spending.`
+      : `It uses your spending once ${MONTHS_NEEDED} months have expenses.`;
+  }, [rebasedCost, expenses, today, currency]);
+
+  return (
+    <SettingsRow
+      icon={mdiChartTimelineVariant}
+      title="Cost outlook"
+      description={description}
+      action={
+        <Button
+          small
+          variant="outline"
+          title="Horizon"
+          onPress={() => navigation.navigate('Horizon', { breedId: dog.breedId, dogId: dog.id })}
+        />
+      }
+    />
+  );
+}

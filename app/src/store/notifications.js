@@ -1,0 +1,69 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { notifier } from '../services/notifier';
+import { createAlertSync } from '../services/notifier/alertSync';
+import { useClock } from './clock';
+import { ownerDocuments } from './documents';
+
+const { dogs, reminders } = ownerDocuments;
+
+const NOT_SCHEDULED =
+  'Your reminders are saved, but their notifications could not be set. Open the app again to retry.';
+
+const useNotifications = create(() => ({ permission: null, shownInPage: [] }));
+
+/** 'granted', 'denied' or 'undetermined', or null until it is known. */
+export const usePermission = () => useNotifications(({ permission }) => permission);
+
+/** The alerts that have arrived in the browser, and that the page must show. */
+export const useAlertsInPage = () => useNotifications(({ shownInPage }) => shownInPage);
+
+export const { dismiss: dismissAlert, openSettings, onOpen: onAlertOpened } = notifier;
+
+export const arrivesOnlyInPage = Boolean(notifier.onShownInPage);
+
+/** Shows the system's prompt, if it is still willing to ask. */
+export async function askPermission() {
+  useNotifications.setState({ permission: await notifier.requestPermission() });
+}
+
+// An alarm becomes exact only when it is set again.
+let mustSetAfresh = false;
+
+/** Opens Android's "Alarms and reminders". Absent elsewhere. */
+export const allowExactAlarms =
+  notifier.openAlarmSettings &&
+  (() => {
+    mustSetAfresh = true;
+    return notifier.openAlarmSettings();
+  });
+
+/** Keeps the Notifier in step with the stored reminders and dogs, until the result is called. */
+export function watchReminders(onError) {
+  const sync = createAlertSync(notifier, () => ({ reminders: reminders.get(), dogs: dogs.get() }));
+  const report = (cause) => onError(new Error(NOT_SCHEDULED, { cause }));
+  const update = () => sync().catch(report);
+
+  async function resume() {
+    const afresh = mustSetAfresh;
+    mustSetAfresh = false;
+    useNotifications.setState({ permission: await notifier.permissionStatus() });
+    await sync({ afresh });
+  }
+
+  const whenChanged = (key) => (state, before) => state[key] !== before[key] && update();
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') resume().catch(report);
+  });
+  const stops = [
+    () => foreground.remove(),
+    reminders.subscribe(update),
+    dogs.subscribe(update),
+    useClock.subscribe(whenChanged('today')),
+    useNotifications.subscribe(whenChanged('permission')),
+    notifier.onShownInPage?.((shownInPage) => useNotifications.setState({ shownInPage })),
+  ];
+  resume().catch(report);
+  return () => stops.forEach((stop) => stop?.());
+}
