@@ -5,6 +5,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
+jest.mock('expo-notifications', () => require('./fakeExpoNotifications'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

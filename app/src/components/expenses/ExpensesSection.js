@@ -22,7 +22,7 @@ import { Button } from '../common/Button';
 import { SectionHeading } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { EntryList, EntryRow } from '../common/EntryList';
-import { Spinner } from '../common/Spinner';
+import { Loading } from '../common/Spinner';
 import { ExpenseForm } from './ExpenseForm';
 import { HorizonLink } from './HorizonLink';
 import { SpendingCard } from './SpendingCard';
@@ -44,7 +44,7 @@ export function ExpensesSection({ dog }) {
   const { currency } = useUnits();
   const [editing, setEditing] = useState(null);
   const rows = useMemo(() => expenses && [...expenses].reverse(), [expenses]);
-  if (!rows) return <Spinner />;
+  if (!rows) return <Loading />;
 
   const spending = { expenses, today, currency };
   const add = () =>

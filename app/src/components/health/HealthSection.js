@@ -17,7 +17,7 @@ import { SectionHeading } from '../common/Card';
 import { Disclaimer } from '../common/Disclaimer';
 import { EmptyState } from '../common/EmptyState';
 import { EntryList, EntryRow } from '../common/EntryList';
-import { Spinner } from '../common/Spinner';
+import { Loading } from '../common/Spinner';
 import { useReminderForm } from '../reminders/useReminderForm';
 import { DueDates } from './DueDates';
 import { HealthForm } from './HealthForm';
@@ -139,5 +139,5 @@ function HealthRecord({ dog, entries }) {
 
 export function HealthSection({ dog }) {
   const entries = useEntries('healthEntries', dog.id);
-  return entries ? <HealthRecord dog={dog} entries={entries} /> : <Spinner />;
+  return entries ? <HealthRecord dog={dog} entries={entries} /> : <Loading />;
 }

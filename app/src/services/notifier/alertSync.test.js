@@ -6,8 +6,6 @@ import { createAlertSync } from './alertSync';
 import { createMemoryNotifier } from './memoryNotifier';
 import { createPhoneNotifier } from './phoneNotifier';
 
-jest.mock('expo-notifications', () => require('../../../testing/fakeExpoNotifications'));
-
 const NOW = '2027-01-06T12:00';
 const REX = { id: 'rex', name: 'Rex' };
 

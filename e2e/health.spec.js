@@ -1,0 +1,137 @@
+import { sampleDog, sampleHealthEntry, sampleHistory } from '../domain/testing/samples.js';
+import { button, checkScreen, expect, openApp, tab, test, text } from './support/app.js';
+
+const weighing = (date, weightKg) =>
+  sampleHealthEntry({ type: 'weight', title: 'Weight', date, weightKg });
+const field = (page, label) => page.getByLabel(label, { exact: true });
+const chart = (page) => page.getByRole('img', { name: /^Weight trend/ });
+
+async function openHealth(page, healthEntries, weightUnit = 'kg') {
+  await page.clock.install({ time: '2027-04-01T12:00Z' });
+  const units = { currency: 'USD', weightUnit };
+  await openApp(page, '/dogs/biscuit/health', { dogs: [sampleDog()], units, healthEntries });
+}
+
+async function addWeight(page, typed, date) {
+  await button(page, 'Add entry').click();
+  await page.getByRole('radio', { name: 'Weight' }).click();
+  await page.getByLabel(/^Weight \(/).fill(typed);
+  await field(page, 'Date').fill(date);
+  await button(page, 'Save').click();
+}
+
+test('check 6: a second weight draws a trend of two points', async ({ page }) => {
+  await openHealth(page, []);
+  await expect(text(page, /not veterinary advice/)).toBeVisible();
+  await checkScreen(page, 'health-empty');
+  await addWeight(page, '4,5', '2027-03-01');
+  await expect(text(page, 'Add one more weight to see the trend.')).toBeVisible();
+  await expect(chart(page)).toHaveCount(0);
+
+  await addWeight(page, '5.2', '2027-04-01');
+  await expect(chart(page).locator('circle')).toHaveCount(2);
+  await expect(text(page, 'Up 0.7 kg since 1 Mar 2027')).toBeVisible();
+  await checkScreen(page, 'health-two-weights');
+  await button(page, 'Show table: Weight').click();
+  await expect(page.getByRole('cell')).toHaveText(['5.2 kg', '4.5 kg']);
+});
+
+test('weights are read as typed, and drawn in date order on real time', async ({ page }) => {
+  await openHealth(page, []);
+  await addWeight(page, '4,5', '2027-03-12');
+  await addWeight(page, '4.500', '2027-01-01');
+  await addWeight(page, '4.5 kg', '2027-01-08');
+  await expect(page.getByRole('button', { name: /4\.5 kg/ })).toHaveCount(3);
+  const [first, second, last] = await chart(page)
+    .locator('circle')
+    .evaluateAll((dots) => dots.map((dot) => dot.cx.baseVal.value));
+  expect((second - first) / (last - first)).toBeCloseTo(0.1);
+});
+
+test('a wrong weight or date is named at its field, and nothing is lost', async ({ page }) => {
+  await openHealth(page, [], 'lb');
+  await addWeight(page, '300', '2027-04-03');
+  await expect(text(page, /from 0.5 to 120 kg/)).toBeVisible();
+  await expect(text(page, /more than a day in the future/)).toBeVisible();
+  await expect(field(page, 'Weight (lb)')).toHaveValue('300');
+  await checkScreen(page, 'health-form-errors');
+  await field(page, 'Weight (lb)').fill('30');
+  await field(page, 'Date').fill('2027-04-02');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /Tomorrow.*30 lb/ })).toBeVisible();
+});
+
+test('medication is added, edited, and deleted after a question', async ({ page }) => {
+  await openHealth(page, []);
+  await button(page, 'Add entry').click();
+  await page.getByRole('radio', { name: 'Medication' }).click();
+  await field(page, 'Next due').fill('2027-03-01');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter a title.')).toBeVisible();
+  await expect(text(page, /cannot be before/)).toBeVisible();
+  await field(page, 'Title').fill(' <b>Drops</b> 🐕 ');
+  await field(page, 'Dose').fill('2 in each ear');
+  await field(page, 'Next due').fill('');
+  await checkScreen(page, 'health-form');
+  await button(page, 'Save').click();
+
+  await page.getByRole('button', { name: /^<b>Drops<\/b> 🐕.*2 in each ear/ }).click();
+  await field(page, 'Dose').fill('1 in each ear');
+  await button(page, 'Save').click();
+  await page.getByRole('button', { name: /1 in each ear/ }).click();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'Delete this entry?')).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(text(page, /Keep Biscuit’s vaccinations/)).toBeVisible();
+});
+
+test('a due date offers a reminder, until a later entry supersedes it', async ({ page }) => {
+  await openHealth(page, [sampleHealthEntry({ date: '2026-04-10', nextDue: '2027-04-10' })]);
+  await button(page, 'Remind me: Rabies').click();
+  await expect(field(page, 'Due date')).toHaveValue('2027-04-10');
+  await button(page, 'Save').click();
+  await expect(text(page, /Due 10 Apr 2027\s+Reminder set/)).toBeVisible();
+
+  await button(page, 'Add entry').click();
+  await field(page, 'Title').fill('rabies');
+  await field(page, 'Next due').fill('2030-04-01');
+  await button(page, 'Save').click();
+  await expect(text(page, /^Due \d/)).toHaveText(['Due 1 Apr 2030']);
+  await button(page, 'Remind me').click();
+  await button(page, 'Save').click();
+  await tab(page, 'Reminders').click();
+  await expect(page.getByRole('button', { name: /^rabies/i })).toHaveText([
+    /1 Apr 2030 at 09:00/,
+    /10 Apr 2027.*Finished/s,
+  ]);
+});
+
+test('a long record with long titles fits a small phone', async ({ page }) => {
+  const weights = sampleHistory(
+    (date, index) => weighing(date, 30 + index / 200 + Math.sin(index / 40)),
+    {
+      count: 3000,
+      lastDay: '2027-03-01',
+    },
+  );
+  const care = [
+    'Distemper, hepatitis and parvovirus jab',
+    'Kennel cough',
+    'Leptospirosis',
+    'Rabies',
+  ].map((title, index) =>
+    sampleHealthEntry({
+      title,
+      date: '2027-03-02',
+      nextDue: `2027-0${index + 3}-20`,
+      notes: 'Batch 4471. '.repeat(index * 9),
+    }),
+  );
+  await page.setViewportSize({ width: 320, height: 844 });
+  await openHealth(page, [...weights, ...care], 'lb');
+  await expect(text(page, 'Overdue since 20 Mar 2027')).toBeVisible();
+  await expect(chart(page)).toHaveAccessibleName(/3000 weighings/);
+  await checkScreen(page, 'health-full');
+  await button(page, 'Show all 4').click();
+  await expect(button(page, 'Remind me: Rabies')).toBeVisible();
+});

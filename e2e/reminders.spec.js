@@ -1,0 +1,156 @@
+import { sampleDog, sampleReminder } from '../domain/testing/samples.js';
+import { button, checkScreen, expect, openApp, tab, test, text } from './support/app.js';
+
+const dueAlert = (page) => page.getByRole('alert', { name: 'Reminder due' });
+const rows = (page) => page.getByRole('button', { name: / at \d\d:\d\d/ });
+
+async function openAt(page, time, reminders = [], path = '/dogs/biscuit/reminders') {
+  await page.clock.install({ time: `${time}Z` });
+  await openApp(page, path, { dogs: [sampleDog()], reminders });
+}
+
+async function addReminder(page, title, time) {
+  await button(page, 'Add reminder').click();
+  await page.getByLabel('Title').fill(title);
+  await page.getByLabel('Due time').fill(time);
+  await button(page, 'Save').click();
+  await expect(rows(page)).toContainText([title]);
+}
+
+test.describe('with permission', () => {
+  test.use({ permissions: ['notifications'] });
+
+  test('check 9: a reminder due in two minutes arrives, and done clears it', async ({ page }) => {
+    await openAt(page, '2027-01-06T12:00');
+    await checkScreen(page, 'reminders-empty');
+    await addReminder(page, 'Ear drops', '12:02');
+    await expect(text(page, 'Notifications are off')).toHaveCount(0);
+    await expect(dueAlert(page)).toHaveCount(0);
+
+    await page.clock.fastForward('02:00');
+    await expect(dueAlert(page)).toContainText('Ear dropsMedication reminder for Biscuit');
+    await checkScreen(page, 'reminders-due');
+    await button(page, 'Mark done: Ear drops').click();
+    await expect(dueAlert(page)).toHaveCount(0);
+    await expect(rows(page)).toContainText(['Finished']);
+  });
+
+  test('an alert on another screen leads to the dog’s reminders', async ({ page }) => {
+    await openAt(
+      page,
+      '2027-01-06T12:00',
+      [sampleReminder({ dueAt: '2027-01-06T13:00' })],
+      '/settings',
+    );
+    await expect(text(page, /^On\. Reminders arrive/)).toBeVisible();
+    await page.clock.fastForward('01:00:00');
+    await button(dueAlert(page), 'View').click();
+    await expect(page).toHaveURL('/dogs/biscuit/reminders');
+    await expect(rows(page)).toContainText(['Overdue']);
+  });
+
+  test('overdue reminders come first, and finished ones last', async ({ page }) => {
+    await openAt(page, '2027-01-06T10:00', [
+      sampleReminder({
+        title: 'Check-up',
+        kind: 'appointment',
+        dueAt: '2027-01-02T09:00',
+        done: true,
+      }),
+      sampleReminder({
+        title: 'Distemper, hepatitis and parvovirus jab',
+        kind: 'vaccination',
+        repeat: 'yearly',
+      }),
+      sampleReminder({ title: 'Worming', dueAt: '2027-01-06T09:00' }),
+    ]);
+    await expect(rows(page)).toHaveText([
+      /^Worming.*Overdue/s,
+      /^Distemper/,
+      /^Check-up.*Finished/s,
+    ]);
+    await checkScreen(page, 'reminders-full');
+  });
+
+  test('last night’s dose, done with a double tap, is next due tonight', async ({ page }) => {
+    await openAt(page, '2027-01-07T07:00', [
+      sampleReminder({ dueAt: '2027-01-06T22:00', repeat: 'daily' }),
+    ]);
+    await button(page, 'Mark done: Flea treatment').dblclick({ delay: 30 });
+    await expect(rows(page)).toContainText(['Today at 22:00']);
+    await button(page, 'Undo').click();
+    await expect(rows(page)).toContainText(['Yesterday at 22:00']);
+  });
+
+  test('monthly on the 31st follows the month ends', async ({ page }) => {
+    await openAt(page, '2027-01-31T09:30', [
+      sampleReminder({ dueAt: '2027-01-31T09:00', repeat: 'monthly' }),
+    ]);
+    for (const day of ['28 Feb', '31 Mar', '30 Apr']) {
+      await button(page, 'Mark done: Flea treatment').click();
+      await expect(rows(page)).toContainText([`${day} 2027 at 09:00`]);
+      await page.clock.fastForward('01:00');
+    }
+  });
+
+  test('an edit saved twice alerts once a week, until it is deleted', async ({ page }) => {
+    await openAt(page, '2027-01-06T12:00', [
+      sampleReminder({ dueAt: '2027-01-06T13:00', repeat: 'weekly' }),
+    ]);
+    await page.reload();
+    await rows(page).click();
+    await page.getByLabel('Due time').fill('14:00');
+    await button(page, 'Save').dblclick();
+    await expect(rows(page)).toContainText(['Today at 14:00']);
+    await expect(rows(page)).toHaveCount(1);
+
+    for (const wait of [2 * 3_600_000, 7 * 24 * 3_600_000]) {
+      await page.clock.fastForward(wait);
+      await expect(dueAlert(page)).toBeVisible();
+      await button(dueAlert(page), 'Mark done').click();
+      await expect(dueAlert(page)).toHaveCount(0);
+    }
+    await rows(page).click();
+    await button(page, 'Delete').click();
+    await expect(text(page, 'Delete this reminder?')).toBeVisible();
+    await button(page, 'Delete').click();
+    await expect(rows(page)).toHaveCount(0);
+  });
+
+  test('the form names what is missing, and says when a time has passed', async ({ page }) => {
+    await openAt(page, '2027-01-06T12:00');
+    await button(page, 'Add reminder').click();
+    await page.getByLabel('Due time').fill('');
+    await button(page, 'Save').click();
+    await expect(text(page, 'Enter a title.')).toBeVisible();
+    await expect(text(page, 'Choose a date and a time.')).toBeVisible();
+    await page.getByLabel('Due time').fill('09:00');
+    await expect(text(page, /That time has passed/)).toBeVisible();
+    await checkScreen(page, 'reminders-form');
+  });
+
+  test('Training offers a daily reminder', async ({ page }) => {
+    await openAt(page, '2027-01-06T19:00', [], '/dogs/biscuit/training');
+    await button(page, 'Remind me daily').click();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Daily reminder at 18:00')).toBeVisible();
+    await tab(page, 'Reminders').click();
+    await expect(rows(page)).toHaveText([/Tomorrow at 18:00\s+Training · Daily/]);
+  });
+});
+
+test('denied permission keeps the reminder, with a banner that leads to Settings', async ({
+  page,
+  context,
+}) => {
+  // Granting nothing denies everything.
+  await context.grantPermissions([]);
+  await openAt(page, '2027-01-06T12:00');
+  await addReminder(page, 'Ear drops', '12:30');
+  await expect(text(page, 'Notifications are off')).toBeVisible();
+  await checkScreen(page, 'reminders-denied');
+  await button(page, 'Open settings').click();
+  await expect(text(page, /^Off\. To allow them/)).toBeVisible();
+  await page.clock.fastForward('30:00');
+  await expect(dueAlert(page)).toContainText('Ear drops');
+});
