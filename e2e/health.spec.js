@@ -97,7 +97,7 @@ test('a due date offers a reminder, until a later entry supersedes it', async ({
   await field(page, 'Next due').fill('2030-04-01');
   await button(page, 'Save').click();
   await expect(text(page, /^Due \d/)).toHaveText(['Due 1 Apr 2030']);
-  await button(page, 'Remind me').click();
+  await button(page, 'Remind me: rabies').click();
   await button(page, 'Save').click();
   await tab(page, 'Reminders').click();
   await expect(page.getByRole('button', { name: /^rabies/i })).toHaveText([

@@ -60,16 +60,17 @@ export function ExpensesSection({ dog }) {
               title="Expenses"
               action={<Button small icon={mdiPlus} title="Add expense" onPress={add} />}
             />
+            {rows.length === 0 && (
+              <EmptyState
+                icon={mdiReceiptTextOutline}
+                message={`Add what you spend on ${dog.name} to see where the money goes.`}
+              />
+            )}
             <SpendingCard {...spending}>
               {dog.breedId && <HorizonLink dog={dog} {...spending} />}
             </SpendingCard>
+            {rows.length > 0 && <SectionHeading title="History" />}
           </>
-        }
-        empty={
-          <EmptyState
-            icon={mdiReceiptTextOutline}
-            message={`Add what you spend on ${dog.name} to see where the money goes.`}
-          />
         }
         renderRow={(expense) => (
           <EntryRow

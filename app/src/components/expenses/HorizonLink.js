@@ -16,7 +16,7 @@ export function HorizonLink({ dog, expenses, today, currency }) {
     if (!rebasedCost) return 'A subscription bases it on your spending.';
     const spending = yearlyCostFromExpenses(expenses, today);
     return spending
-      ? `${formatMoney(spending.yearlyCost, currency)} a year at your rate of spending.`
+      ? `${formatMoney(spending.yearlyCost, currency)} a year, from ${spending.months.length} months of your spending.`
       : `It uses your spending once ${MONTHS_NEEDED} months have expenses.`;
   }, [rebasedCost, expenses, today, currency]);
 

@@ -3,6 +3,8 @@ import { screen, within } from '@testing-library/react-native';
 
 import { press, renderApp, type } from '../../../testing/renderApp';
 
+jest.useFakeTimers();
+
 test('an expense joins this year’s totals once it has a category', async () => {
   await renderApp('dogs/biscuit/expenses', { dogs: [sampleDog()] });
   await press('Add expense');

@@ -19,15 +19,19 @@ function describe({ nextDue }, reminder, today) {
   return `${due}\nReminder set${day === nextDue ? '' : ` for ${formatDay(day)}`}`;
 }
 
-/** The due dates that still stand. `onRemind(entry, reminder)` gets the entry's reminder, if any. */
-export function DueDates({ dog, entries, onRemind }) {
+/**
+ * The due dates that still stand: the soonest few, and that of the entry just saved.
+ * `onRemind(entry, reminder)` gets the entry's reminder, if it has one.
+ */
+export function DueDates({ dog, entries, savedId, onRemind }) {
   const today = useToday();
   const reminders = useReminders(dog.id);
   const [showsAll, setShowsAll] = useState(false);
+  const few = entries.filter(({ id }, index) => index < SHOWN_AT_FIRST || id === savedId);
 
   return (
     <Card title="Due next">
-      {entries.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((entry) => {
+      {(showsAll ? entries : few).map((entry) => {
         const reminderId = reminderIdFor(entry);
         const reminder = reminders.find(({ id, done }) => id === reminderId && !done);
         return (
@@ -48,7 +52,7 @@ export function DueDates({ dog, entries, onRemind }) {
           />
         );
       })}
-      {entries.length > SHOWN_AT_FIRST && (
+      {entries.length > few.length && (
         <Button
           small
           variant="plain"

@@ -64,6 +64,7 @@ function HealthRecord({ dog, entries }) {
   const today = useToday();
   const { weightUnit } = useUnits();
   const [editing, setEditing] = useState(null);
+  const [savedId, setSavedId] = useState(null);
   const reminderForm = useReminderForm(dog);
   const rows = useMemo(() => [...entries].reverse(), [entries]);
   const trend = useMemo(() => weightTrend(entries), [entries]);
@@ -85,12 +86,9 @@ function HealthRecord({ dog, entries }) {
           dueAt: wallTimeAt(entry.nextDue, '09:00'),
         });
 
-  function confirmSaved(entry) {
-    if (!editing.isNew || !(entry.nextDue >= today)) return showToast('Entry saved');
-    showToast(`Saved. Next due ${formatDay(entry.nextDue)}.`, {
-      label: 'Remind me',
-      onPress: () => remind(entry),
-    });
+  function confirmSaved({ id }) {
+    setSavedId(id);
+    showToast('Entry saved');
   }
 
   return (
@@ -111,13 +109,16 @@ function HealthRecord({ dog, entries }) {
                 message={`Keep ${dog.name}’s vaccinations, vet visits and medication here.`}
               />
             )}
-            {dueDates.length > 0 && <DueDates dog={dog} entries={dueDates} onRemind={remind} />}
+            {dueDates.length > 0 && (
+              <DueDates dog={dog} entries={dueDates} savedId={savedId} onRemind={remind} />
+            )}
             {trend.points.length > 0 ? (
               <WeightChart trend={trend} unit={weightUnit} />
             ) : (
               <WeightPrompt count={trend.count} onAdd={() => add('weight')} />
             )}
             <Disclaimer />
+            {rows.length > 0 && <SectionHeading title="History" />}
           </>
         }
         renderRow={(entry) => (

@@ -27,7 +27,7 @@ function Plot({ points, unit, width }) {
   return (
     <>
       {axis.map((weight) => (
-        <G key={weight} y={yOf(weight)}>
+        <G key={weight} transform={`translate(0 ${yOf(weight)})`}>
           <Line x1={INSET.left} x2={right} y1={0} y2={0} stroke={colors.divider} />
           <ChartText x={INSET.left - 8} y={4} anchor="end">{`${weight} ${unit}`}</ChartText>
         </G>

@@ -13,6 +13,8 @@ const lightest = sampleHealthEntry({
 const open = () =>
   renderApp('dogs/biscuit/health', { dogs: [sampleDog()], healthEntries: [lightest] });
 
+jest.useFakeTimers();
+
 test('a second weight, typed in pounds, draws the trend', async () => {
   await open();
   await press('Add weight');

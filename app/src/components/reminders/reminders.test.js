@@ -1,5 +1,6 @@
 import { localInstant } from '@dog-app/domain/reminders/wallClock';
 import { sampleDog, sampleReminder } from '@dog-app/domain/testing/samples';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
@@ -32,12 +33,7 @@ async function addReminderAt(wallTime) {
   await press(/^Due time/);
   const picked = new Date(localInstant(wallTime));
   await act(async () =>
-    fireEvent(
-      screen.UNSAFE_getByProps({ mode: 'time', themeVariant: 'light' }),
-      'valueChange',
-      {},
-      picked,
-    ),
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, picked),
   );
   await press('Save');
 }

@@ -23,6 +23,13 @@ function triggerFor({ at, repeat }) {
   return { type: repeat, hour, minute, ...days[repeat] };
 }
 
+const ensureChannel = () =>
+  Platform.OS === 'android' &&
+  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
 // Android lists notifications of its own making too, such as a group's heading.
 const alertsIn = (requests) =>
   requests
@@ -40,14 +47,6 @@ export function createPhoneNotifier() {
       shouldSetBadge: false,
     }),
   });
-
-  let channel;
-  const ensureChannel = () =>
-    Platform.OS === 'android' &&
-    (channel ??= Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Reminders',
-      importance: Notifications.AndroidImportance.HIGH,
-    }));
 
   return {
     needsPermission: true,
