@@ -33,7 +33,8 @@ const password = v.pipe(
 export const signInSchema = v.pipe(
   v.object({ email, password, create: v.optional(v.boolean(), false) }),
   v.forward(
-    v.check(
+    v.partialCheck(
+      [['password'], ['create']],
       (form) => !form.create || form.password.length >= SHORTEST_PASSWORD,
       `Use at least ${SHORTEST_PASSWORD} characters.`,
     ),

@@ -37,3 +37,8 @@ test('only a new password has a shortest length, and its spaces are kept', () =>
 test('an accent is the same however the keyboard spells it', () => {
   assert.equal(check({ password: 'Zoe\u0308' }).output.password, 'Zo\u00eb');
 });
+
+test('a wrong email and a short password are reported together', () => {
+  const { issues } = check({ email: 'ann', password: 'short', create: true });
+  assert.deepEqual(issues.map(v.getDotPath), ['email', 'password']);
+});

@@ -5,7 +5,6 @@ import { BackupError, damaged, tooLarge } from './errors.js';
 
 // Deflate expands at most a thousandfold, so one step never unpacks more than about 8 MB.
 const PACKED_BYTES_PER_STEP = 8192;
-const TRAILER_BYTES = 8;
 const SMALLEST_GZIP = 20;
 
 function checkSize(bytes, limit, state) {
@@ -19,7 +18,7 @@ const cutOff = () => new BackupError('cutOff', 'The backup was cut off before it
 
 /** The CRC-32 of the contents, as written in the trailer of the gzip file `bytes`. */
 export const checksumOf = (bytes) =>
-  new DataView(bytes.buffer, bytes.byteOffset).getUint32(bytes.length - TRAILER_BYTES, true);
+  bytes.subarray(-8, -4).reduceRight((sum, byte) => sum * 256 + byte, 0);
 
 /** Compresses the strings of `pieces` into one gzip file, yielding after each. */
 export function* gzipText(pieces) {

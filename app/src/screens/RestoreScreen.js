@@ -1,5 +1,6 @@
 import { mdiCloudOffOutline } from '@mdi/js';
 
+import { ReplaceBackup } from '../components/account/ReplaceBackup';
 import { RestoreChoices } from '../components/account/RestoreChoices';
 import { SignInForm } from '../components/account/SignInForm';
 import { TransferProgress } from '../components/account/TransferProgress';
@@ -52,6 +53,9 @@ function AccountBackup({ email }) {
         ) : (
           <NoBackup email={email} />
         ))}
+      {error?.revision && !previous && (
+        <ReplaceBackup revision={error.revision} onOutdated={reload} />
+      )}
       {!backup && <Button variant="outline" title="Try again" onPress={reload} />}
       {(previous || backup || error) && (
         <Button

@@ -77,17 +77,17 @@ async function attempt(account, signal, chosenRevision) {
 
 /**
  * Backs up, and gives 'done', 'cancelled' or 'conflict'. A conflict means that the account holds a
- * backup which this device has not seen; pass that one as `replacing` once the owner agrees.
+ * backup which this device has not seen; pass its revision as `replacing` once the owner agrees.
  */
 export function backUp({ replacing } = {}) {
   if (running) return running.outcome;
   const controller = new AbortController();
-  const outcome = asSignedIn((account) =>
-    attempt(account, controller.signal, replacing?.revision),
-  ).finally(() => {
-    running = null;
-    useBackupProgress.setState({ progress: null });
-  });
+  const outcome = asSignedIn((account) => attempt(account, controller.signal, replacing)).finally(
+    () => {
+      running = null;
+      useBackupProgress.setState({ progress: null });
+    },
+  );
   running = { controller, outcome };
   return outcome;
 }
@@ -103,7 +103,12 @@ async function download(token, { previous, signal, onProgress }) {
   });
   if (!file) return null;
   onProgress({ stage: 'checking' });
-  const { savedAt, data } = await runSteps(unpackBackup(file.bytes), signal);
+  const { savedAt, data } = await runSteps(unpackBackup(file.bytes), signal).catch((error) => {
+    // With its revision the owner can replace a damaged backup, which would else block every new one.
+    throw error.code === 'damaged' || error.code === 'cutOff'
+      ? Object.assign(error, { revision: file.revision })
+      : error;
+  });
   return { revision: file.revision, savedAt, data, summary: summarizeOwnerData(data) };
 }
 

@@ -1,0 +1,196 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import { etagOf } from '../backend/testing/client.js';
+import { sampleOwner } from '../domain/backup/fixtures/owner.js';
+import { sampleDog } from '../domain/testing/samples.js';
+import { PHONE } from '../scripts/chromium.js';
+import { newAccount, openSignedIn, submitSignIn } from './support/accounts.js';
+import { button, checkScreen, expect, openApp, test, text } from './support/app.js';
+
+const biscuitOnly = { dogs: [sampleDog()] };
+
+const fileOf = (changes) =>
+  gzipSync(
+    JSON.stringify({
+      schemaVersion: 1,
+      savedAt: '2026-12-24T12:00:00.000Z',
+      ...sampleOwner,
+      ...changes,
+    }),
+  );
+
+async function onServer(account) {
+  const { schemaVersion, savedAt, ...data } = JSON.parse(
+    gunzipSync((await account.download()).bytes),
+  );
+  return data;
+}
+
+async function withBackup(baseURL) {
+  const account = await newAccount(baseURL);
+  await account.upload(fileOf());
+  return account;
+}
+
+async function backUpNow(page) {
+  await button(page, 'Backup now').click();
+  await expect(text(page, 'Backed up.')).toBeVisible();
+}
+
+const storedRecords = (page) =>
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => /^[^/]+\/\d+\//.test(key))
+      .sort(),
+  );
+
+test.describe('in Auckland', () => {
+  test.use({ timezoneId: 'Pacific/Auckland' });
+
+  test('acceptance 12: a new profile gets back every record, field by field', async ({
+    page,
+    browser,
+    baseURL,
+  }) => {
+    const ann = await newAccount(baseURL);
+    const oldPhone = await browser.newContext({
+      ...PHONE,
+      baseURL,
+      timezoneId: 'America/Los_Angeles',
+    });
+    const oldPage = await oldPhone.newPage();
+    await openSignedIn(oldPage, ann, sampleOwner);
+    await backUpNow(oldPage);
+    await oldPhone.close();
+    const firstEtag = etagOf(await ann.download());
+
+    await openApp(page);
+    await button(page, 'Restore a backup').click();
+    await checkScreen(page, 'restore-sign-in');
+    await submitSignIn(page, ann.email);
+    await expect(page.getByRole('row', { name: 'Dogs Zoë 🐕 and ポチ None' })).toBeVisible();
+    await checkScreen(page, 'restore-new-phone');
+    await button(page, 'Restore this backup').click();
+    await expect(page).toHaveURL('/dogs');
+    await expect(text(page, 'ポチ')).toBeVisible();
+
+    // What the new phone backs up after a relaunch is what it holds.
+    await openApp(page, '/settings');
+    await backUpNow(page);
+    expect(etagOf(await ann.download())).not.toBe(firstEtag);
+    expect(await onServer(ann)).toEqual(sampleOwner);
+  });
+});
+
+test('an empty phone cannot overwrite a backup, and is offered Restore', async ({
+  page,
+  baseURL,
+}) => {
+  const ann = await withBackup(baseURL);
+  await openSignedIn(page, ann);
+  await button(page, 'Backup now').click();
+  await expect(text(page, 'Your account already has a backup')).toBeVisible();
+  await expect(button(page, 'Restore this backup')).toBeVisible();
+  await expect(button(page, 'Back up this device instead')).toHaveCount(0);
+  expect(await onServer(ann)).toEqual(sampleOwner);
+});
+
+test('a backup can be replaced on purpose, and the earlier one brought back', async ({
+  page,
+  baseURL,
+}) => {
+  const ann = await withBackup(baseURL);
+  await openSignedIn(page, ann, biscuitOnly);
+  await button(page, 'Backup now').click();
+  await button(page, 'Back up this device instead').waitFor();
+  await checkScreen(page, 'restore-conflict');
+  await button(page, 'Back up this device instead').click();
+  await button(page, 'Replace').click();
+  await expect(page).toHaveURL('/settings');
+  expect((await onServer(ann)).dogs).toEqual(biscuitOnly.dogs);
+
+  await button(page, 'Restore').click();
+  await button(page, 'See the earlier backup').click();
+  await expect(text(page, /^24 Dec 2026|^25 Dec 2026/)).toBeVisible();
+  await button(page, 'Restore this backup').click();
+  await checkScreen(page, 'restore-confirm');
+  await button(page.getByRole('dialog'), 'Restore').click();
+  await expect(page).toHaveURL('/dogs');
+  await expect(text(page, 'ポチ')).toBeVisible();
+  await expect(text(page, 'Biscuit')).toHaveCount(0);
+});
+
+test('a missing, cut-off, damaged or newer backup is named, and changes nothing', async ({
+  page,
+  baseURL,
+}) => {
+  const ann = await newAccount(baseURL);
+  await openSignedIn(page, ann, biscuitOnly);
+  const before = await storedRecords(page);
+  await button(page, 'Restore').click();
+  await expect(text(page, 'No backup yet')).toBeVisible();
+  await checkScreen(page, 'restore-none');
+
+  const whole = fileOf();
+  const faults = [
+    [whole.subarray(0, 400), /was cut off/],
+    [fileOf({ schemaVersion: 2 }), /newer version of the app/],
+    [whole.with(-8, whole.at(-8) ^ 1), /checksum does not match/],
+  ];
+  for (const [file, message] of faults) {
+    await ann.upload(file, etagOf(await ann.download()));
+    await button(page, 'Try again').click();
+    await expect(text(page, message)).toBeVisible();
+    await expect(button(page, 'Restore this backup')).toHaveCount(0);
+  }
+  await checkScreen(page, 'restore-damaged');
+  expect(await storedRecords(page)).toEqual(before);
+});
+
+test('a slow upload or download shows progress, and can be cancelled', async ({
+  page,
+  baseURL,
+}) => {
+  await openSignedIn(page, await newAccount(baseURL), sampleOwner);
+  await page.route('/backup', () => {});
+  await button(page, 'Backup now').click();
+  await expect(page.getByRole('progressbar', { name: 'Uploading…' })).toBeVisible();
+  await checkScreen(page, 'backup-progress');
+  await button(page, 'Cancel').click();
+  await expect(text(page, 'Backup cancelled.')).toBeVisible();
+  await expect(text(page, 'None from this device')).toBeVisible();
+
+  await button(page, 'Restore').click();
+  await button(page, 'Cancel').click();
+  await expect(text(page, 'Cancelled. Nothing on this device was changed.')).toBeVisible();
+});
+
+test.describe('a failed backup', () => {
+  async function failBackup(page, account) {
+    await openSignedIn(page, account, sampleOwner);
+    await page.context().setOffline(true);
+    await button(page, 'Backup now').click();
+    await expect(text(page, /tried again when you next open the app/)).toBeVisible();
+    await page.context().setOffline(false);
+  }
+
+  test('is retried at the next launch', async ({ page, baseURL }) => {
+    const ann = await newAccount(baseURL);
+    await failBackup(page, ann);
+    await checkScreen(page, 'backup-waiting');
+    await page.reload();
+    await expect(text(page, /^Today at/)).toBeVisible();
+    expect(await onServer(ann)).toEqual(sampleOwner);
+  });
+
+  test('is never sent to the next account that signs in', async ({ page, baseURL }) => {
+    const bob = await newAccount(baseURL);
+    await failBackup(page, await newAccount(baseURL));
+    const otherTab = await page.context().newPage();
+    await openSignedIn(otherTab, bob);
+    await expect(text(page, 'Not signed in')).toBeVisible();
+    await otherTab.reload({ waitUntil: 'networkidle' });
+    await expect(text(otherTab, 'None from this device')).toBeVisible();
+    expect((await bob.download()).status).toBe(404);
+  });
+});
