@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 
+import { localDay } from '../calendar/days.js';
+import { formatDay } from '../calendar/format.js';
 import { instant, orNull } from '../records/fields.js';
 import { valueCodec } from '../storage/codecs.js';
+import { capitalize } from '../text/words.js';
 
 const entitlementSchema = v.object({
   isPro: v.boolean(),
@@ -19,3 +22,16 @@ export const entitlementSlot = {
   name: 'entitlement',
   codec: valueCodec(entitlementSchema, NO_ENTITLEMENT),
 };
+
+/** The subscription's status as `{ title, description }`. */
+export function describeSubscription({ plan, expiresAt, isTrial }, isPaid) {
+  const end = expiresAt && formatDay(localDay(new Date(expiresAt)));
+  if (isPaid) {
+    return {
+      title: isTrial ? 'Free trial' : `${capitalize(plan)} plan`,
+      description: `Active until ${end}.`,
+    };
+  }
+  const lapse = `Your ${isTrial ? 'trial' : 'subscription'} ended on ${end}. Nothing was deleted.`;
+  return { title: 'Free', description: end ? lapse : 'Your top three matches, and all records.' };
+}

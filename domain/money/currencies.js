@@ -56,3 +56,6 @@ export function formatMoney(amount, code = BASE_CURRENCY) {
   const grouped = digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
   return `${amount < 0 ? '−' : ''}${currencies[code].symbol}${grouped}`;
 }
+
+/** `amount` as it would be typed into a field: "1500" or "12.50". */
+export const formatTypedMoney = (amount) => amount.toFixed(Number.isInteger(amount) ? 0 : 2);

@@ -1,5 +1,109 @@
-import { Screen } from '../components/common/Screen';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function ProfileScreen() {
-  return <Screen title="Profile" />;
+import { Button } from '../components/common/Button';
+import { ConfirmDialog } from '../components/common/ConfirmDialog';
+import { Column, Row } from '../components/common/Layout';
+import { Page, pageWidth, Screen } from '../components/common/Screen';
+import { Heading, Text } from '../components/common/Text';
+import { StepCircles } from '../components/profile/StepCircles';
+import { STEPS } from '../components/profile/steps';
+import { useAction } from '../hooks/useAction';
+import { startOverAt } from '../navigation/routes';
+import { useProfile, useProfileAnswers } from '../store/profile';
+import { colors, sizes, space } from '../styles/theme';
+
+const NAMES = STEPS.map(({ name }) => name);
+const firstStepWith = (errors) =>
+  STEPS.findIndex(({ checks }) => checks.some((key) => errors[key]));
+
+// Each step is a route of its own, so that the device's Back goes back one step.
+export function ProfileScreen({ navigation, route: { params } }) {
+  const isEditing = useProfile() !== null;
+  const { answers, isChanged, answer, read, save, discard } = useProfileAnswers();
+  const [showsErrors, setShowsErrors] = useState(Boolean(params?.unanswered));
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  const index = STEPS[params?.step - 1] ? params.step - 1 : 0;
+  const { question, help, Body, checks } = STEPS[index];
+  const isLast = index === STEPS.length - 1;
+
+  const [finish, isSaving] = useAction(async () => {
+    const { record, errors } = read();
+    if (record) {
+      await save(record);
+      startOverAt(navigation, 'Matches');
+    } else if (firstStepWith(errors) === index) setShowsErrors(true);
+    else navigation.push('Profile', { step: firstStepWith(errors) + 1, unanswered: true });
+  });
+
+  if (!answers) return null;
+  const { errors = {} } = read();
+
+  function next() {
+    if (checks.some((key) => errors[key])) setShowsErrors(true);
+    else if (isLast) finish();
+    else navigation.push('Profile', { step: index + 2 });
+  }
+
+  function back() {
+    const { routes } = navigation.getState();
+    const cameFromWizard = routes[routes.length - 2]?.name === 'Profile';
+    if (index > 0 && !cameFromWizard) navigation.setParams({ step: index });
+    else if (index === 0 && isEditing && isChanged) setIsDiscarding(true);
+    else navigation.goBack();
+  }
+
+  async function leaveUnsaved() {
+    await discard();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title="Your week"
+      width={sizes.form}
+      scroll={false}
+      action={
+        isEditing &&
+        !isLast && <Button small variant="plain" title="Save" busy={isSaving} onPress={finish} />
+      }
+      pinned={<StepCircles names={NAMES} current={index} />}
+    >
+      <Page style={styles.body}>
+        <Column gap="xs">
+          <Heading variant="headline" color={colors.oliveDark}>
+            {question}
+          </Heading>
+          <Text muted>{help}</Text>
+        </Column>
+        <Body
+          answers={answers}
+          answer={answer}
+          errors={showsErrors ? errors : {}}
+          onSubmit={next}
+        />
+      </Page>
+      <Row gap="md" style={[pageWidth, styles.footer]}>
+        <Button fill variant="outline" title={index === 0 ? 'Cancel' : 'Back'} onPress={back} />
+        <Button fill title={isLast ? 'Save' : 'Next'} busy={isLast && isSaving} onPress={next} />
+      </Row>
+      {isDiscarding && (
+        <ConfirmDialog
+          destructive
+          title="Discard your changes?"
+          message="Your matches will stay as they were."
+          cancelTitle="Keep editing"
+          confirmTitle="Discard"
+          onConfirm={leaveUnsaved}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  body: { paddingTop: space.xl },
+  footer: { padding: space.lg, borderTopWidth: 1, borderTopColor: colors.divider },
+});

@@ -1,15 +1,42 @@
-import { AccountCard } from '../components/account/AccountCard';
-import { Card } from '../components/common/Card';
-import { Screen } from '../components/common/Screen';
-import { NotificationsRow } from '../components/reminders/NotificationsRow';
+import { describeHousehold, describeWeek } from '@dog-app/domain/profile/describe';
 
-export function SettingsScreen() {
+import { AccountCard } from '../components/account/AccountCard';
+import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { Disclaimer } from '../components/common/Disclaimer';
+import { Screen } from '../components/common/Screen';
+import { Text } from '../components/common/Text';
+import { DeviceCard } from '../components/settings/DeviceCard';
+import { SubscriptionCard } from '../components/settings/SubscriptionCard';
+import { UnitsCard } from '../components/settings/UnitsCard';
+import { useProfile } from '../store/profile';
+
+export function SettingsScreen({ navigation }) {
+  const profile = useProfile();
   return (
     <Screen title="Settings">
-      <AccountCard />
-      <Card title="This device">
-        <NotificationsRow />
+      <Card
+        title="Your week"
+        action={
+          <Button
+            small
+            variant="outline"
+            title={profile ? 'Edit profile' : 'Describe my week'}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        }
+      >
+        <Text variant="small" muted>
+          {profile
+            ? `${describeWeek(profile)} · ${describeHousehold(profile)}`
+            : 'Six quick steps unlock your matches and the Horizon.'}
+        </Text>
       </Card>
+      <AccountCard />
+      <SubscriptionCard />
+      <UnitsCard />
+      <DeviceCard />
+      <Disclaimer />
     </Screen>
   );
 }

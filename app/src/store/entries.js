@@ -2,11 +2,12 @@ import { LIMITS } from '@dog-app/domain/records/limits';
 import { byDate, withoutRecord, withRecord } from '@dog-app/domain/records/lists';
 import { entrySchemas } from '@dog-app/domain/records/schemas';
 import { ENTRY_KINDS, entrySlot, yearOf } from '@dog-app/domain/storage/layout';
+import { useMemo } from 'react';
 import * as v from 'valibot';
 
 import { ownerDocuments } from './documents';
 import { changeSlot, exclusively, listOwnerSlots, readSlot, removeSlots } from './storage/shelf';
-import { loadSource, mirror, publish, useSource, valueOf } from './storage/sources';
+import { loadSource, mirror, publish, useSource, useSources, valueOf } from './storage/sources';
 
 // A dog's dated entries. `kind` is 'sessions', 'healthEntries' or 'expenses'.
 
@@ -51,6 +52,10 @@ const collectionsOf = (dogId) => ENTRY_KINDS.map((kind) => collectionOf(kind, do
 
 /** The entries, oldest first, or undefined while they load or when `dogId` is missing. */
 export const useEntries = (kind, dogId) => useSource(dogId ? collectionOf(kind, dogId) : null);
+
+/** Each dog's entries, in the order of `dogs`. Those still loading are undefined. */
+export const useEntriesOfEach = (kind, dogs) =>
+  useSources(useMemo(() => dogs.map(({ id }) => collectionOf(kind, id)), [kind, dogs]));
 
 export const loadEntries = (kind, dogId) => loadSource(collectionOf(kind, dogId));
 

@@ -23,6 +23,9 @@ export const colors = {
   infoTint: '#E7F3F8',
   good: '#41601F',
   goodTint: '#F0F9E5',
+  errorFill: '#F2B8BE',
+  previewFill: '#A9D6EA',
+  lifespanShade: 'rgba(60, 60, 60, 0.18)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   transparent: 'transparent',
 };

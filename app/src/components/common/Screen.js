@@ -25,16 +25,17 @@ export function Page({ style, ...props }) {
 }
 
 /**
- * The frame of every screen. `back` marks an inner screen. `pinned` stays beneath the title.
+ * The frame of every screen. `back` marks an inner screen. `pinned` stays beneath the title,
+ * and `width` narrows the whole.
  * Pass `scroll={false}` when the children bring their own Page or EntryList.
  */
-export function Screen({ title, back, action, pinned, scroll = true, children }) {
+export function Screen({ title, back, action, pinned, width, scroll = true, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, width && { maxWidth: width }]}>
       <View style={[{ paddingTop: top }, back && styles.ruled]}>
         <Row gap="xs" style={[pageWidth, styles.header, back && styles.innerHeader]}>
           {back && <IconButton icon={mdiArrowLeft} label="Back" onPress={goBack} />}
@@ -57,7 +58,7 @@ export function Screen({ title, back, action, pinned, scroll = true, children })
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
+  screen: { flex: 1, width: '100%', alignSelf: 'center', backgroundColor: colors.page },
   header: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.xs },
   innerHeader: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.sm },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.divider },

@@ -1,4 +1,5 @@
 import { parsePastDay } from '@dog-app/domain/calendar/parseDay';
+import { formatTypedMoney } from '@dog-app/domain/money/currencies';
 import { parseAmount } from '@dog-app/domain/money/parseAmount';
 import { parseChange, parseDecimal } from '@dog-app/domain/text/typedNumber';
 
@@ -42,7 +43,7 @@ export const numberField = builder(TextField, { inputMode: 'decimal', read: pars
 
 export const amountField = (name, label, { currency, ...options }) =>
   numberField(name, `${label} (${currency})`, {
-    show: (value) => (value % 1 ? value.toFixed(2) : asText(value)),
+    show: (value) => (value ? formatTypedMoney(value) : ''),
     read: (text) => parseAmount(text, currency),
     ...options,
   });

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { exclusively, listDamagedSlots } from './shelf';
 
@@ -38,10 +39,14 @@ export async function loadSource(source) {
 
 export const reportFailure = (error) => useMirror.setState({ failure: error.message });
 
-/** The source's value, or undefined while it loads or when `source` is null. */
-export function useSource(source) {
+/** The value of each source, undefined while it loads. `sources` must keep its identity. */
+export function useSources(sources) {
   useEffect(() => {
-    if (source) loadSource(source).catch(reportFailure);
-  }, [source]);
-  return useMirror(({ values }) => (source ? values[source.id] : undefined));
+    for (const source of sources) loadSource(source).catch(reportFailure);
+  }, [sources]);
+  return useMirror(useShallow(({ values }) => sources.map(({ id }) => values[id])));
 }
+
+/** The source's value, or undefined while it loads or when `source` is null. */
+export const useSource = (source) =>
+  useSources(useMemo(() => (source ? [source] : []), [source]))[0];

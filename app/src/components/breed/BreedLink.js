@@ -1,0 +1,40 @@
+import { describeBuild } from '@dog-app/domain/matching/facts';
+import { mdiChevronRight } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+
+import { useUnits } from '../../store/units';
+import { space } from '../../styles/theme';
+import { cardFrame } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Column } from '../common/Layout';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { HealthFlag } from '../matches/MatchBadges';
+
+/** A compact row that leads to a breed. `detail` follows its size; `children` stand at the right. */
+export function BreedLink({ breed, detail, onPress, children }) {
+  const { weightUnit } = useUnits();
+  return (
+    <Touchable onPress={onPress} style={[cardFrame, styles.row]}>
+      <Column fill gap="xs">
+        <Text variant="name">{breed.name}</Text>
+        <Text variant="small" muted>
+          {describeBuild(breed, weightUnit)} · {detail}
+        </Text>
+        <HealthFlag breed={breed} />
+      </Column>
+      {children}
+      <Icon path={mdiChevronRight} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    paddingLeft: space.lg,
+  },
+});

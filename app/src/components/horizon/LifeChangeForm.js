@@ -1,0 +1,81 @@
+import { LAST_YEAR } from '@dog-app/domain/horizon/factors';
+import { describeChange, suggestChange } from '@dog-app/domain/horizon/lifeChanges';
+import { parseAmount } from '@dog-app/domain/money/parseAmount';
+import { HOME_TYPES, LIFE_CHANGE_KINDS } from '@dog-app/domain/records/choices';
+import { lifeChangeSchema } from '@dog-app/domain/records/schemas';
+import { parseDecimal } from '@dog-app/domain/text/typedNumber';
+import { mdiLightbulbOutline } from '@mdi/js';
+
+import { useToday } from '../../store/clock';
+import { deleteLifeChange, saveLifeChange } from '../../store/lifeChanges';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { changeField, choiceField, selectField } from '../form/fields';
+import { FormDialog } from '../form/FormDialog';
+
+const parseMinutes = (text) => parseDecimal(text, { units: ['m', 'min', 'mins', 'minutes'] });
+const parseHours = (text) => parseDecimal(text, { units: ['h', 'hr', 'hrs', 'hour', 'hours'] });
+
+const yearOptions = (today) =>
+  Object.fromEntries(
+    Array.from({ length: LAST_YEAR }, (_, index) => [
+      index + 1,
+      `Year ${index + 1} (${Number(today.slice(0, 4)) + index + 1})`,
+    ]),
+  );
+
+function Suggestion({ form, profile }) {
+  const suggestion = suggestChange(form.inputs.kind, profile);
+  if (!suggestion) return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon={mdiLightbulbOutline}
+      message={describeChange(suggestion, profile.currency)}
+    >
+      <Button
+        small
+        variant="outline"
+        title="Use this suggestion"
+        onPress={() => form.fill(suggestion)}
+      />
+    </Notice>
+  );
+}
+
+export function LifeChangeForm({ change, isNew, profile, onClose }) {
+  const { currency } = profile;
+  const fields = [
+    choiceField('kind', 'What changes?', { options: LIFE_CHANGE_KINDS }),
+    selectField('year', 'From year', {
+      options: yearOptions(useToday()),
+      read: parseDecimal,
+      after: (form) => <Suggestion form={form} profile={profile} />,
+    }),
+    changeField('walkDelta', 'Walking (min a day)', { parse: parseMinutes }),
+    changeField('budgetDelta', `Budget (${currency} a year)`, {
+      parse: (text) => parseAmount(text, currency),
+    }),
+    changeField('groomDelta', 'Grooming (hours a month)', { parse: parseHours }),
+    changeField('hoursOutDelta', 'Time away (hours a weekday)', { parse: parseHours }),
+    selectField('newHomeType', 'New home', { options: { '': 'No change', ...HOME_TYPES } }),
+  ];
+
+  return (
+    <FormDialog
+      title={isNew ? 'Add a life change' : 'Edit life change'}
+      fields={fields}
+      schema={lifeChangeSchema}
+      record={change}
+      onSave={saveLifeChange}
+      onClose={onClose}
+      deletion={
+        !isNew && {
+          title: 'Delete this life change?',
+          message: 'It will leave the Horizon of every breed.',
+          onConfirm: () => deleteLifeChange(change.id),
+        }
+      }
+    />
+  );
+}

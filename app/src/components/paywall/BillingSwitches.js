@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { useBillingSwitches } from '../../store/billing';
+import { Button } from '../common/Button';
+import { Column } from '../common/Layout';
+import { CheckField } from '../form/Choices';
+
+const LABELS = {
+  trial: 'Offer a trial',
+  cancel: 'The buyer cancels',
+  refuse: 'The store refuses',
+  slow: 'The store is slow',
+};
+
+/** Lets anyone try how the local Billing behaves. The switches last until the app closes. */
+export function BillingSwitches() {
+  const [isOpen, setIsOpen] = useState(false);
+  const switches = useBillingSwitches();
+  return (
+    <Column gap="sm">
+      <Button
+        small
+        variant="plain"
+        title="Test store options"
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen &&
+        Object.entries(LABELS).map(([key, label]) => (
+          <CheckField
+            key={key}
+            label={label}
+            value={switches[key]}
+            onChange={(isOn) => useBillingSwitches.setState({ [key]: isOn })}
+          />
+        ))}
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import { fromKilograms } from '../health/weight.js';
+import { formatMoney } from '../money/currencies.js';
+import { SIZES } from '../records/choices.js';
+import { capitalize } from '../text/words.js';
+import { costRange } from './needs.js';
+
+const SHEDDING = ['very little', 'lightly', 'steadily', 'heavily', 'very heavily'];
+
+/** Size and adult weight: "Small · 5–11 kg". */
+export function describeBuild({ size, weightKgLow, weightKgHigh }, weightUnit) {
+  const [low, high] = [weightKgLow, weightKgHigh].map((kg) =>
+    Math.round(fromKilograms(kg, weightUnit)),
+  );
+  return `${SIZES[size]} · ${low}–${high} ${weightUnit}`;
+}
+
+/** A breed's typical ranges as `{ label, text }`, by key. */
+export function describeRanges(breed, currency) {
+  const { low, high } = costRange(breed, currency);
+  return {
+    exercise: { label: 'Exercise', text: `${breed.walkMinLow}–${breed.walkMinHigh} min a day` },
+    grooming: {
+      label: 'Grooming',
+      text: `${breed.groomHrsMonthLow}–${breed.groomHrsMonthHigh} h a month`,
+    },
+    cost: {
+      label: 'Cost',
+      text: `${formatMoney(low, currency)}–${formatMoney(high, currency)} a year`,
+    },
+    lifespan: { label: 'Lifespan', text: `${breed.lifespanLow}–${breed.lifespanHigh} years` },
+    coat: {
+      label: 'Coat',
+      text: `${capitalize(breed.coat)}, sheds ${SHEDDING[breed.shedding - 1]}`,
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { breedById } from '../data/breeds.js';
+import { scoreBreed } from './score.js';
+
+/** Whether a tier may see the breed's total and full breakdown, given `rankBreeds(profile)`. */
+export const isUnlocked = (breedId, ranked, access) =>
+  access.isPaid || ranked.slice(0, access.rankedBreeds).some((match) => match.breedId === breedId);
+
+/**
+ * The rows of one tab of Matches: 'all', 'saved' or 'dismissed'. A row is `{ id, breed, rank, match,
+ * mark }`; a locked one has neither rank nor match. `lockedRanks` are the places that 'all' withholds.
+ */
+export function listMatches({ profile, ranked, marks, access, tab }) {
+  const markOf = (breedId) => marks.find((mark) => mark.breedId === breedId)?.state ?? null;
+  const belongs = (mark) => (tab === 'all' ? mark !== 'dismissed' : mark === tab);
+  const toRow = (id, rank, match) => ({ id, breed: breedById(id), rank, match, mark: markOf(id) });
+
+  // Cutting comes before hiding, so that dismissing one of the free three reveals no other.
+  const shown = ranked.slice(0, access.rankedBreeds);
+  const rows = shown
+    .map((match, index) => toRow(match.breedId, index + 1, match))
+    .filter(({ mark }) => belongs(mark));
+  if (tab === 'all') {
+    return { rows, lockedRanks: ranked.slice(shown.length).map((_, at) => shown.length + at + 1) };
+  }
+
+  // Marked from the Library: locked, or of a size left out. Name order gives no rank away.
+  const others = marks
+    .filter(({ breedId, state }) => state === tab && !rows.some(({ id }) => id === breedId))
+    .map(({ breedId }) => breedById(breedId))
+    .filter(Boolean)
+    .sort((a, b) => (a.name < b.name ? -1 : 1))
+    .map((breed) => toRow(breed.id, null, access.isPaid ? scoreBreed(breed, profile) : null));
+  return { rows: [...rows, ...others], lockedRanks: [] };
+}
