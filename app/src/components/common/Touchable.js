@@ -1,9 +1,22 @@
+import { useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { sizes } from '../../styles/theme';
+import { isSecondTap } from '../../utils/isSecondTap';
+
+let lastPressedId = null;
 
 /** Whatever can be tapped: at least 44 points square, dimmed while pressed, and usable by keyboard. */
 export function Touchable({ role = 'button', label, style, onPress, disabled, ...props }) {
+  const id = useId();
+
+  // The first half of a double tap may close a dialog; the second must not press what lay beneath.
+  function press(event) {
+    const isStray = isSecondTap(event?.nativeEvent ?? {}) && lastPressedId !== id;
+    lastPressedId = id;
+    if (!isStray) onPress();
+  }
+
   // react-native-web answers the space bar only on buttons.
   function pressOnSpace(event) {
     if (event.key !== ' ' || role === 'button' || disabled) return;
@@ -16,7 +29,7 @@ export function Touchable({ role = 'button', label, style, onPress, disabled, ..
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={press}
       onKeyDown={pressOnSpace}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}

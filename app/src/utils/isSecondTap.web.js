@@ -1,0 +1,2 @@
+/** The browser counts the clicks. */
+export const isSecondTap = ({ detail }) => detail === 2;

@@ -1,0 +1,38 @@
+import { sampleDog, sampleLifeChange, sampleProfile, sampleSession } from '../domain/testing/samples.js';
+import { button, checkScreen, expect, openApp, test, text } from './support/app.js';
+
+for (const [choice, budget] of [
+  ['Convert the amounts', '£1,500 a year'],
+  ['Keep the numbers', '£2,000 a year'],
+]) {
+  test(`changing currency: ${choice}`, async ({ page }) => {
+    const data = { profile: sampleProfile({ budgetYear: 2000 }), lifeChanges: [sampleLifeChange()] };
+    await openApp(page, '/settings', data);
+    await checkScreen(page, 'settings');
+    await button(page, 'Change currency').click();
+    await page.getByRole('combobox', { name: 'Currency' }).selectOption('GBP');
+    await page.getByRole('radio', { name: choice }).click();
+    await checkScreen(page, 'currency');
+    await button(page, 'Change').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await page.reload();
+    await expect(text(page, budget)).toBeVisible();
+  });
+}
+
+test('erasing asks first, and leaves only the subscription and other programs’ data', async ({ page }) => {
+  const data = { profile: sampleProfile(), dogs: [sampleDog()], sessions: [sampleSession()], paid: true };
+  await openApp(page, '/settings', data);
+  await page.evaluate(() => localStorage.setItem('other', 'kept'));
+  await button(page, 'Show data sources').click();
+  await button(page, 'Erase device data').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'settings-device');
+  await button(page, 'Erase device data').click();
+  await checkScreen(page, 'erase');
+  await button(page, 'Erase').click();
+  await expect(button(page, 'Start')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual([
+    'dog-breed-matching/purchases/entitlement',
+    'other',
+  ]);
+});
