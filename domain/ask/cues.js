@@ -1,0 +1,135 @@
+import { inflect, wordSet } from './words.js';
+
+// A cue describes the ways of saying one thing. Commas separate cues.
+//
+//   pale|white gum     either word, then "gum"; small words such as "his" may come between
+//   throw_up           these words side by side, as one choice
+//   hit .. car         up to five other words between
+//   belly ~ swollen    the same, in either order
+//   puppy & floppy     both, anywhere in the text
+//
+// A word also matches its regular forms, so "choke" finds "choking", but "chewed" only itself.
+
+const GAP = 5;
+const MOST_SKIPPED = 9;
+
+const SMALL_WORDS = wordSet(`a an the his my our their your its is are was were be been being has
+  have had do does did really very so too quite all just still even any some much properly also
+  bit little kinda abit pretty super rather suddenly always seem seems to got gone he dog dogs`);
+
+const DENIALS = wordSet('not no never without');
+const WITHIN_DENIAL = wordSet(`a an the any been being really actually sign signs of seem seems look
+  looks to had have like`);
+
+/** Each cue of a comma-separated list, which may break lines after a comma or a bar. */
+const splitCues = (cues) =>
+  cues
+    .replace(/\|\s+/g, '|')
+    .split(',')
+    .map((cue) => cue.trim().replace(/\s+/g, ' '))
+    .filter(Boolean);
+
+function compileChoices(text) {
+  const tailsByWord = new Map();
+  for (const choice of text.split('|')) {
+    const [first, ...rest] = choice.split('_').map(inflect);
+    for (const word of first) tailsByWord.set(word, [...(tailsByWord.get(word) ?? []), rest]);
+  }
+  return tailsByWord;
+}
+
+/** Where each word's denial stands ("no sign of blood", "not weak or wobbly"), else -1. */
+function findDenials(words) {
+  const denials = [];
+  words.forEach((_, at) => {
+    const before = words[at - 1];
+    if (DENIALS.has(before)) denials.push(at - 1);
+    else if (WITHIN_DENIAL.has(before)) denials.push(denials[at - 1]);
+    else denials.push(before === 'or' && at > 1 ? denials[at - 2] : -1);
+  });
+  return denials;
+}
+
+/** Matches `steps` from `index` on, at word `from`. Gives `{ end, denied }` or null. */
+function matchSteps(steps, index, { words, denials }, from) {
+  if (index === steps.length) return { end: from, denied: false };
+  const { choices, gap } = steps[index];
+  const last = Math.min(words.length - 1, index === 0 ? from : from + MOST_SKIPPED);
+  let spare = gap;
+  for (let at = from; at <= last && spare >= 0; at += 1) {
+    for (const tail of choices.get(words[at]) ?? []) {
+      const rest =
+        tail.every((forms, offset) => forms.includes(words[at + 1 + offset])) &&
+        matchSteps(steps, index + 1, { words, denials }, at + 1 + tail.length);
+      // A denial that the cue itself names, as in "not breathing", denies nothing.
+      if (rest) return { ...rest, denied: rest.denied || denials[at] >= (index === 0 ? 0 : from) };
+    }
+    if (!SMALL_WORDS.has(words[at])) spare -= 1;
+  }
+  return null;
+}
+
+/**
+ * Compiles `[label, cues]` pairs. `find(words)` gives each match as
+ * `{ label, cue, start, end, denied }`, and `vocabulary` holds every word of the cues.
+ */
+export function createCueFinder(labelledCues) {
+  const compiled = new Map();
+  const byFirstWord = new Map();
+
+  function compileSteps(text) {
+    return text.split(' .. ').flatMap((run) =>
+      run.split(' ').map((choices, at) => {
+        if (!compiled.has(choices)) compiled.set(choices, compileChoices(choices));
+        return { choices: compiled.get(choices), gap: at === 0 ? GAP : 0 };
+      }),
+    );
+  }
+
+  function compileOrders(part) {
+    const [left, right] = part.split(' ~ ');
+    return (right ? [`${left} .. ${right}`, `${right} .. ${left}`] : [left]).map(compileSteps);
+  }
+
+  for (const [label, cues] of labelledCues) {
+    for (const cue of splitCues(cues)) {
+      const [orders, ...conditions] = cue.split(' & ').map(compileOrders);
+      for (const steps of orders) {
+        for (const word of steps[0].choices.keys()) {
+          if (!byFirstWord.has(word)) byFirstWord.set(word, []);
+          byFirstWord.get(word).push({ label, cue, steps, conditions });
+        }
+      }
+    }
+  }
+
+  const vocabulary = new Set(SMALL_WORDS);
+  for (const choices of compiled.keys()) {
+    for (const word of choices.split(/[|_]/)) vocabulary.add(word);
+  }
+
+  function find(words) {
+    const text = { words, denials: findDenials(words) };
+    const checked = new Map();
+    const isSaid = (steps) =>
+      words.some(
+        (word, at) =>
+          steps[0].choices.has(word) && matchSteps(steps, 0, text, at)?.denied === false,
+      );
+    const holds = (orders) => {
+      if (!checked.has(orders)) checked.set(orders, orders.some(isSaid));
+      return checked.get(orders);
+    };
+
+    const matches = [];
+    words.forEach((word, start) => {
+      for (const { label, cue, steps, conditions } of byFirstWord.get(word) ?? []) {
+        const match = matchSteps(steps, 0, text, start);
+        if (match && conditions.every(holds)) matches.push({ label, cue, start, ...match });
+      }
+    });
+    return matches;
+  }
+
+  return { find, vocabulary };
+}

@@ -1,0 +1,86 @@
+/** Stands in the word list for a comma or a dash. */
+export const PAUSE = ',';
+
+/** Stands in the word list for the end of a sentence. */
+export const STOP = '.';
+
+/** Stands in the word list for any number. */
+export const NUMBER = '#';
+
+/** The words of `text`, which white space separates, as a set. */
+export const wordSet = (text) => new Set(text.trim().split(/\s+/));
+
+// Cues need only one spelling of a pronoun, a negation or a scrap of text-speak.
+const PLAIN_FORMS = new Map(
+  Object.entries({
+    not: 'wont isnt doesnt dosent doesent didnt hasnt havent hadnt dont arent wasnt werent aint wouldnt nt',
+    cannot: 'cant couldnt unable cnt',
+    he: 'she',
+    his: 'him her',
+    himself: 'herself itself',
+    'he is': 'hes shes',
+    'it is': 'its',
+    'i am': 'im',
+    'i have': 'ive',
+    'we have': 'weve',
+    'they are': 'theyre',
+    'there is': 'theres',
+    'what is': 'whats wats',
+    'when is': 'whens',
+    'how is': 'hows',
+    what: 'wat wot wht',
+    you: 'u',
+    are: 'r',
+    and: 'n',
+    ok: 'okay alright',
+    dog: 'doggo doggy doggie pooch dg',
+    puppy: 'pup pupper puppie pupy',
+    puppies: 'pups puppys',
+    ate: 'eated et',
+    blood: 'blod blud',
+    [NUMBER]: 'two three four five six seven eight nine ten eleven twelve',
+  }).flatMap(([plain, forms]) => forms.split(' ').map((form) => [form, plain.split(' ')])),
+);
+
+const TOKEN = /[a-z]+|\d+(?:[.,]\d+)?|[.?!\n]+|[,;:()]| [-–—] /g;
+
+function plainWords(token) {
+  if (/^[a-z]/.test(token)) return PLAIN_FORMS.get(token) ?? [token];
+  if (/^\d/.test(token)) return [NUMBER];
+  return [/^[.?!\n]/.test(token) ? STOP : PAUSE];
+}
+
+/** `text` as lower-case words without accents or apostrophes, with its pauses and stops. */
+export function splitWords(text) {
+  const plain = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’‘`´]/g, '')
+    .replace(/([a-z])\1{2,}/g, '$1$1');
+  return (plain.match(TOKEN) ?? []).flatMap(plainWords);
+}
+
+const BEFORE_A_THING = wordSet('a an the some my our of ate eaten drank chewed licked swallowed');
+
+/** `words` with "he" for the dog's name, so that a dog called Raisin is not taken for one. */
+export function withoutName(words, dogName) {
+  const [name] = splitWords(dogName ?? '');
+  const isName = (word, at) =>
+    (word === name || word === `${name}s`) && !BEFORE_A_THING.has(words[at - 1]);
+  const first = name ? words.findIndex(isName) : -1;
+  return words.map((word, at) => (at === first ? 'he' : word));
+}
+
+/** `word` and its regular forms: choke, chokes, choked, choking. */
+export function inflect(word) {
+  if (word.length < 3 || /...(ing|[^e]ed)$/.test(word)) return [word];
+  if (/[^aeiou]y$/.test(word)) {
+    const root = word.slice(0, -1);
+    return [word, `${word}s`, `${root}ies`, `${root}ied`, `${word}ing`];
+  }
+  if (word.endsWith('e')) {
+    return [word, `${word}s`, `${word}d`, `${word.endsWith('ee') ? word : word.slice(0, -1)}ing`];
+  }
+  const root = /^[^aeiou]*[aeiou][^aeiouwxy]$/.test(word) ? word + word.slice(-1) : word;
+  return [word, /(s|x|ch|sh|to)$/.test(word) ? `${word}es` : `${word}s`, `${root}ed`, `${root}ing`];
+}
