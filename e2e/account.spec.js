@@ -86,7 +86,7 @@ test('deleting the account keeps the device’s data', async ({ page, baseURL })
   await openSignedIn(page, ann, sampleOwner);
   await button(page, 'Delete account').click();
   await checkScreen(page, 'account-delete');
-  await button(page, 'Delete').click();
+  await button(page, 'Yes, delete').click();
   await expect(text(page, 'Not signed in')).toBeVisible();
   expect((await ann.signIn({ email: ann.email })).status).toBe(401);
   await expectDogsKept(page);
@@ -99,12 +99,12 @@ test('device data is erased only once the account is deleted', async ({ page, ba
   await page.getByRole('checkbox', { name: 'Also erase device data' }).click();
 
   await page.context().setOffline(true);
-  await button(page, 'Delete').click();
+  await button(page, 'Yes, delete').click();
   await expect(text(page, /server can’t be reached/)).toBeVisible();
   expect(await storedText()).toContain('ポチ');
 
   await page.context().setOffline(false);
-  await button(page, 'Delete').click();
+  await button(page, 'Yes, delete').click();
   await expect(page).toHaveURL('/welcome');
   expect(await storedText()).not.toContain('ポチ');
 });

@@ -38,7 +38,8 @@ function* checkList(list, records, dogIds) {
     if (output.dogId && !dogIds.has(output.dogId)) {
       throw damaged(`one of its ${words} belongs to no dog`);
     }
-    const key = output.id ?? output.breedId;
+    // A save that is cut off while it moves an entry to another year leaves its id under both dates.
+    const key = `${output.id ?? output.breedId}/${output.date}`;
     if (checked.has(key)) throw damaged(`one of its ${words} is there twice`);
     checked.set(key, output);
     if (checked.size % RECORDS_PER_STEP === 0) yield;

@@ -29,7 +29,9 @@ function* jsonPieces(snapshot) {
 
 /** Returns the bytes of a backup of `data`, or throws a BackupError for one that would not restore. */
 export function* packBackup(data, savedAt) {
-  const checked = yield* checkOwnerData(data);
+  // A reminder that outlived its dog is shown nowhere, and must not block every backup.
+  const reminders = data.reminders.filter(({ dogId }) => data.dogs.some(({ id }) => id === dogId));
+  const checked = yield* checkOwnerData({ ...data, reminders });
   return yield* gzipText(jsonPieces({ schemaVersion: SCHEMA_VERSION, savedAt, ...checked }));
 }
 

@@ -112,6 +112,13 @@ test('a backup that could not be restored is never made', () => {
   assert.throws(() => pack({ ...sampleOwner, expenses: noisy }), /5 MB when compressed/);
 });
 
+test('what an interrupted save leaves behind does not block a backup', () => {
+  const expenses = [{ ...expense, date: '2026-12-30' }, expense];
+  const reminders = [...sampleOwner.reminders, { ...sampleOwner.reminders[0], dogId: 'deleted' }];
+  const { data } = unpack(pack({ ...sampleOwner, expenses, reminders }));
+  assert.deepEqual(data, { ...sampleOwner, expenses });
+});
+
 test('another phone’s notification ids are left behind', () => {
   const reminders = [{ ...sampleOwner.reminders[0], localNotificationId: 'other-phone' }];
   assert.deepEqual(unpack(fileWith({ reminders })).data.reminders, sampleOwner.reminders);

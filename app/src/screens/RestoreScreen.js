@@ -53,9 +53,6 @@ function AccountBackup({ email }) {
         ) : (
           <NoBackup email={email} />
         ))}
-      {error?.revision && !previous && (
-        <ReplaceBackup revision={error.revision} onOutdated={reload} />
-      )}
       {!backup && <Button variant="outline" title="Try again" onPress={reload} />}
       {(previous || backup || error) && (
         <Button
@@ -63,6 +60,9 @@ function AccountBackup({ email }) {
           title={previous ? 'See the latest backup' : 'See the earlier backup'}
           onPress={() => load({ previous: !previous })}
         />
+      )}
+      {error?.revision && !previous && !device.isEmpty && (
+        <ReplaceBackup revision={error.revision} onOutdated={reload} />
       )}
     </>
   );

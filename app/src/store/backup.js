@@ -95,7 +95,6 @@ export function backUp({ replacing } = {}) {
 export const hasPendingBackup = () => syncDocument.get()?.status === 'pending';
 
 async function download(token, { previous, signal, onProgress }) {
-  onProgress({ stage: 'downloading' });
   const file = await getBackup(token, {
     previous,
     signal,

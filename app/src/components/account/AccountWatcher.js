@@ -1,23 +1,23 @@
 import { useEffect } from 'react';
 
-import { navigationRef } from '../../navigation/navigationRef';
 import { checkToken, loadAccount, sendReceipt, useAccount } from '../../store/account';
 import { backUp, hasPendingBackup } from '../../store/backup';
 import { useEntitlement } from '../../store/billing';
 import { showError, showToast } from '../../utils/toast';
 
-const offer = (label, screen) => ({ label, onPress: () => navigationRef.navigate(screen) });
+const EXPIRED = 'Your sign-in has expired. To back up or ask, sign in again from Settings.';
+const CONFLICT = 'Your waiting backup was not sent. Settings says why.';
 
 // Being offline at launch is ordinary. Settings shows a backup that is still waiting.
 function mentionExpiry(error) {
-  if (error.code === 'signedOut') showToast(error.message, offer('Sign in', 'SignIn'));
+  if (error.code === 'signedOut') showError({ message: EXPIRED });
 }
 
 async function catchUp() {
   if (!hasPendingBackup()) return checkToken();
   const outcome = await backUp();
   if (outcome === 'done') showToast('Your waiting backup is done.');
-  if (outcome === 'conflict') showToast('Your backup needs a choice.', offer('Review', 'Restore'));
+  if (outcome === 'conflict') showError({ message: CONFLICT });
 }
 
 /** Resumes the session at launch, then retries a waiting backup and keeps the server's receipt current. */

@@ -22,7 +22,7 @@ export function DeleteAccountDialog({ onClose }) {
       destructive
       title="Delete your account?"
       message="Your account and its backups are removed from the server. This cannot be undone."
-      confirmTitle="Delete"
+      confirmTitle="Yes, delete"
       onConfirm={remove}
       onClose={onClose}
     >

@@ -37,7 +37,7 @@ export function ReplaceBackup({ revision, onOutdated }) {
         <ConfirmDialog
           destructive
           title="Replace the backup?"
-          message="This device’s data becomes your latest backup. The one it replaces is kept only until your next backup."
+          message="This device’s data becomes your latest backup. The present one becomes the earlier backup, and any older one is removed."
           confirmTitle="Replace"
           // Not awaited: the dialog closes, to uncover the upload's progress and Cancel.
           onConfirm={() => void replace()}

@@ -48,7 +48,7 @@ export function RestoreChoices({ backup, device, onOutdated }) {
         <ConfirmDialog
           destructive
           title="Replace this device’s data?"
-          message="The profile, dogs and records on this device give way to the backup’s. This cannot be undone."
+          message="The profile, dogs and records on this device are replaced with those in the backup. This cannot be undone."
           confirmTitle="Restore"
           onConfirm={restore}
           onClose={() => setIsAsking(false)}

@@ -1,6 +1,8 @@
 import { sampleOwner } from '@dog-app/domain/backup/fixtures/owner';
-import { screen } from '@testing-library/react-native';
+import { sampleDog, sampleReminder } from '@dog-app/domain/testing/samples';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { getAllScheduledNotificationsAsync, phone } from '../../../testing/fakeExpoNotifications';
 import { press, renderApp, type } from '../../../testing/renderApp';
 import { PASSWORD, resetServer, server } from '../../../testing/serverStandIn';
 import { readOwnerData } from '../../store/ownerData';
@@ -38,6 +40,29 @@ test('a backup made in Settings is restored from Welcome on a new phone', async 
   expect((await readOwnerData()).data).toEqual(sampleOwner);
 });
 
+test('restoring twice leaves each reminder pending once, and none of the old ones', async () => {
+  await backUpFromSettings();
+  screen.unmount();
+
+  phone.reset({ permission: 'granted' });
+  const reminders = [sampleReminder({ title: 'Old', dueAt: '2099-01-01T09:00' })];
+  await renderApp('restore', { dogs: [sampleDog()], reminders });
+  await waitFor(() => expect(phone.pendingTitles()).toEqual(['Old']));
+  await signIn();
+
+  async function restore() {
+    await press('Restore this backup');
+    await press('Restore');
+    await press('Settings', 'tab');
+    await waitFor(() => expect(new Set(phone.pendingTitles())).toEqual(new Set(['Flea drops'])));
+    return getAllScheduledNotificationsAsync();
+  }
+  const pending = await restore();
+  expect(new Set(pending.map(({ trigger }) => JSON.stringify(trigger))).size).toBe(pending.length);
+  await press('Restore');
+  expect(await restore()).toEqual(pending);
+});
+
 test('a refused sign-in is explained, and keeps what was typed', async () => {
   await renderApp('sign-in');
   await signIn('not the password');
@@ -60,7 +85,7 @@ test('a damaged backup is named, and can be replaced', async () => {
 test('deleting the account keeps the device’s data', async () => {
   await backUpFromSettings();
   await press('Delete account');
-  await press('Delete');
+  await press('Yes, delete');
   expect(await screen.findByText('Not signed in')).toBeOnTheScreen();
   expect(server.backups.size).toBe(0);
   expect((await readOwnerData()).data).toEqual(sampleOwner);

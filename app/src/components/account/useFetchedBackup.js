@@ -4,7 +4,7 @@ import { fetchBackup, summarizeDevice } from '../../store/backup';
 
 /**
  * Fetches the latest backup on mount, and `load({ previous })` fetches again. The state is one of
- * `{ progress }`, `{ error }` or `{ backup, device }`, each with the `previous` that was asked for.
+ * `{ progress }`, `{ error, device }` or `{ backup, device }`, with the `previous` that was asked for.
  */
 export function useFetchedBackup() {
   const [state, setState] = useState({ progress: { stage: 'downloading' } });
@@ -17,11 +17,13 @@ export function useFetchedBackup() {
     // axios may report progress once more after a request has ended.
     let hasEnded = false;
     const onProgress = (progress) => hasEnded || setState({ previous, progress });
+    let device;
     try {
-      const backup = await fetchBackup({ previous, signal, onProgress });
-      setState({ previous, backup, device: await summarizeDevice() });
+      onProgress({ stage: 'downloading' });
+      device = await summarizeDevice();
+      setState({ previous, device, backup: await fetchBackup({ previous, signal, onProgress }) });
     } catch (error) {
-      setState({ previous, error });
+      setState({ previous, device, error });
     }
     hasEnded = true;
   }, []);
