@@ -35,7 +35,7 @@ function SkillPage({ dog, training: { sessions, ladder, today }, standing, onOpe
   return (
     <Screen
       back
-      title={skill.name}
+      title={`${skill.name} · ${dog.name}`}
       scroll={false}
       pinned={
         timer ? (

@@ -36,9 +36,10 @@ export function useRecordCounts(dogId) {
 
 /** Deletes the dog and all that is theirs. Notifications follow the reminders, so they stop too. */
 export async function deleteDog(dogId) {
-  // Once the dog is gone, nothing more can be saved for them.
+  // In this order, a cut leaves no reminder without a dog, which a backup would refuse, and no dog
+  // with half a history. Entries without a dog are never read.
+  await reminders.update((stored) => stored.filter((reminder) => reminder.dogId !== dogId));
   await dogs.update((stored) => withoutRecord(stored, dogId));
   await deleteEntriesOf(dogId);
-  await reminders.update((stored) => stored.filter((reminder) => reminder.dogId !== dogId));
   await clearTimer(dogId);
 }

@@ -12,12 +12,13 @@ import { Touchable } from '../common/Touchable';
 import { Emblem } from './Emblem';
 import { SKILL_ICONS } from './icons';
 import { describeClimb } from './LadderBar';
+import { Pop } from './Pop';
 
 const NODE = 36;
 
 function describeStanding({ status, masteredOn, unlockedBy, sessionCount, totalMinutes }) {
   if (status === 'mastered') return `Mastered ${formatDay(masteredOn)}`;
-  if (status === 'locked') return `Master ${unlockedBy.name} to unlock`;
+  if (status === 'locked') return `Master “${unlockedBy.name}” to unlock`;
   return sessionCount > 0 ? describePractice(sessionCount, totalMinutes) : 'Ready to start';
 }
 
@@ -55,7 +56,9 @@ function Rung({ rung, previous, next, onPress }) {
     >
       <View style={styles.path}>
         <Trail from={previous} to={rung} />
-        <Node status={status} order={skill.order} />
+        <Pop value={status}>
+          <Node status={status} order={skill.order} />
+        </Pop>
         <Trail from={rung} to={next} />
       </View>
       <Column fill gap="none" style={isCurrent ? styles.currentWords : styles.words}>

@@ -67,7 +67,6 @@ export function SessionList({ sessions, today, header, onEdit, ...props }) {
         session={session}
         onPress={() => onEdit(session)}
         style={[
-          cardFrame,
           styles.session,
           { height: length },
           session === group.sessions[0] ? styles.first : styles.later,
@@ -105,7 +104,7 @@ export function SessionList({ sessions, today, header, onEdit, ...props }) {
 const styles = StyleSheet.create({
   day: { alignItems: 'flex-end', paddingBottom: 6, paddingHorizontal: space.xs },
   dayName: { flexShrink: 1 },
-  session: { paddingHorizontal: space.md, borderRadius: 0 },
+  session: { ...cardFrame, paddingHorizontal: space.md, borderRadius: 0 },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   later: { borderTopWidth: 0 },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },

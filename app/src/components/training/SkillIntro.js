@@ -1,6 +1,5 @@
 import { formatDay } from '@dog-app/domain/calendar/format';
 import { mdiLockOutline } from '@mdi/js';
-import { StyleSheet } from 'react-native';
 
 import { colors } from '../../styles/theme';
 import { Button } from '../common/Button';
@@ -8,8 +7,8 @@ import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
-import { Emblem } from './Emblem';
-import { RESULT_ICONS, SKILL_ICONS } from './icons';
+import { RESULT_ICONS } from './icons';
+import { SkillEmblem, skillGround } from './SkillEmblem';
 
 /** What the skill is for, and where it stands on the ladder. */
 export function SkillIntro({ standing, ladder, onOpenSkill }) {
@@ -29,7 +28,7 @@ export function SkillIntro({ standing, ladder, onOpenSkill }) {
       {status === 'locked' && (
         <Notice
           icon={mdiLockOutline}
-          title={`Master ${unlockedBy.name} to unlock this`}
+          title={`Master “${unlockedBy.name}” to unlock this`}
           message="You can read ahead, and log it once it opens."
         >
           {toCurrent}
@@ -45,14 +44,9 @@ export function SkillIntro({ standing, ladder, onOpenSkill }) {
           {toCurrent}
         </Notice>
       )}
-      <Card style={styles.card}>
+      <Card style={skillGround}>
         <Row gap="md">
-          <Emblem
-            icon={SKILL_ICONS[skill.id]}
-            size={56}
-            ground={colors.card}
-            ring={colors.oliveSoft}
-          />
+          <SkillEmblem skill={skill} />
           <Column fill gap="none">
             <Text variant="smallStrong" color={colors.good}>
               {place} · About {skill.minutes} min
@@ -62,12 +56,11 @@ export function SkillIntro({ standing, ladder, onOpenSkill }) {
             </Text>
           </Column>
         </Row>
-        <Text>{skill.why}</Text>
+        <Text>
+          <Text variant="bodyStrong">Why it matters. </Text>
+          {skill.why}
+        </Text>
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { backgroundColor: colors.goodTint, borderColor: colors.oliveSoft },
-});

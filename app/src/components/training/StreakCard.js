@@ -8,6 +8,7 @@ import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Emblem } from './Emblem';
+import { Pop } from './Pop';
 
 function LastSeven({ days, today }) {
   const trainedOn = days.filter(({ trained }) => trained).map(({ day }) => weekdayName(day));
@@ -21,13 +22,15 @@ function LastSeven({ days, today }) {
     >
       {days.map(({ day, trained }) => (
         <Column key={day} gap="none" style={styles.day}>
-          <Emblem
-            size={30}
-            icon={trained && mdiPaw}
-            color={colors.onOlive}
-            ground={trained ? colors.olive : colors.oliveFaint}
-            ring={trained || day === today ? colors.olive : colors.oliveFaint}
-          />
+          <Pop value={trained}>
+            <Emblem
+              size={30}
+              icon={trained && mdiPaw}
+              color={colors.onOlive}
+              ground={trained ? colors.olive : colors.oliveFaint}
+              ring={trained || day === today ? colors.olive : colors.oliveFaint}
+            />
+          </Pop>
           <Text variant={day === today ? 'captionStrong' : 'caption'} muted numberOfLines={1}>
             {day === today ? 'Today' : weekdayName(day).slice(0, 3)}
           </Text>
@@ -43,7 +46,9 @@ export function StreakCard({ training: { streak, today }, style }) {
     <Card style={[styles.card, style]}>
       <Row spread wrap>
         <Row accessible role="group" aria-label={`Streak: ${countOf(streak.current, 'day')}`}>
-          <Emblem icon={mdiFire} size={40} color={color} ground={tint} />
+          <Pop value={streak.current}>
+            <Emblem icon={mdiFire} size={40} color={color} ground={tint} />
+          </Pop>
           <Row style={styles.count}>
             <Text variant="figure" color={colors.oliveDark}>
               {streak.current}

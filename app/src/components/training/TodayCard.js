@@ -11,10 +11,9 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Heading, Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { Emblem } from './Emblem';
-import { SKILL_ICONS } from './icons';
 import { OneTapButton } from './OneTapButton';
 import { PracticeButtons, RunningTimer } from './PracticeControls';
+import { SkillEmblem, skillGround } from './SkillEmblem';
 
 function Tip({ icon, words, onPress }) {
   return (
@@ -35,7 +34,7 @@ function Focus({ skill, onPress }) {
       onPress={onPress}
       style={styles.focus}
     >
-      <Emblem icon={SKILL_ICONS[skill.id]} size={56} ground={colors.card} ring={colors.oliveSoft} />
+      <SkillEmblem skill={skill} />
       <Column fill gap="none">
         <Text variant="headline" color={colors.oliveDark}>
           {skill.name}
@@ -85,21 +84,21 @@ export function TodayCard({ dog, training, editor, onOpenSkill, style }) {
         {unlockedBy && sessionCount === 0 && (
           <Tip
             icon={mdiLockOpenVariant}
-            words={`${unlockedBy.name} is mastered, so ${skill.name} is unlocked.`}
+            words={`“${unlockedBy.name}” is mastered, so “${skill.name}” is unlocked.`}
             onPress={() => onOpenSkill(skill)}
           />
         )}
         {stalled && (
           <Tip
             icon={mdiLightbulbOnOutline}
-            words={`Stuck on ${skill.name}? There is an easier step.`}
+            words={`Stuck on “${skill.name}”? There is an easier step.`}
             onPress={() => onOpenSkill(skill)}
           />
         )}
         {refresh && (
           <Tip
             icon={mdiRestore}
-            words={`Refresh ${refresh.skill.name}: last practised ${describeSince(refresh.lastOn, today)}`}
+            words={`Refresh “${refresh.skill.name}”: last practised ${describeSince(refresh.lastOn, today)}`}
             onPress={() => onOpenSkill(refresh.skill)}
           />
         )}
@@ -112,8 +111,7 @@ const styles = StyleSheet.create({
   card: {
     paddingTop: space.md,
     paddingBottom: space.xs,
-    backgroundColor: colors.goodTint,
-    borderColor: colors.oliveSoft,
+    ...skillGround,
   },
   focus: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   tip: {

@@ -10,7 +10,7 @@ import { useTraining } from '../../store/training';
 import { space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { Row } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Loading } from '../common/Spinner';
 import { DailyTrainingReminder } from '../reminders/DailyTrainingReminder';
 import { Ladder } from './Ladder';
@@ -46,38 +46,32 @@ function Training({ dog, training }) {
 
   const list = useRef(null);
   const overviewHeight = useRef(0);
+  const measureOverview = ({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height);
   function showView(next) {
     setView(next);
     // The view starts near the foot of the screen, so bring it up once it is drawn.
     requestAnimationFrame(() =>
-      list.current?.scrollToOffset({ offset: overviewHeight.current + space.xl }),
+      list.current?.scrollToOffset({ offset: overviewHeight.current + space.md }),
     );
   }
 
   const header = (
     <>
-      <Row
-        wrap
-        gap="md"
-        style={styles.overview}
-        onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
-      >
-        <StreakCard training={training} style={styles.half} />
-        <TodayCard
-          dog={dog}
-          training={training}
-          editor={editor}
-          onOpenSkill={openSkill}
-          style={styles.half}
-        />
-      </Row>
+      <Column gap="xs" onLayout={measureOverview} style={styles.overview}>
+        <Row wrap gap="md" style={styles.cards}>
+          <StreakCard training={training} style={styles.half} />
+          <TodayCard
+            dog={dog}
+            training={training}
+            editor={editor}
+            onOpenSkill={openSkill}
+            style={styles.half}
+          />
+        </Row>
+        <DailyTrainingReminder dog={dog} />
+      </Column>
       <ViewTabs label="Training" views={VIEWS} value={view} onChange={showView} />
-      {view === 'ladder' && (
-        <>
-          <Ladder ladder={ladder} onOpenSkill={openSkill} />
-          <DailyTrainingReminder dog={dog} />
-        </>
-      )}
+      {view === 'ladder' && <Ladder ladder={ladder} onOpenSkill={openSkill} />}
       {view === 'calendar' && (
         <>
           <MonthCalendar training={training} editor={editor} />
@@ -120,6 +114,7 @@ export function TrainingSection({ dog }) {
 }
 
 const styles = StyleSheet.create({
-  overview: { alignItems: 'stretch' },
+  overview: { marginBottom: -space.md },
+  cards: { alignItems: 'stretch' },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
 });

@@ -1,0 +1,46 @@
+import { localDay, shiftDay } from '@dog-app/domain/calendar/days';
+import { sampleDog, sampleSession } from '@dog-app/domain/testing/samples';
+import { screen } from '@testing-library/react-native';
+
+import { disk } from '../../testing/fakeAsyncStorage';
+import { press, renderApp, type } from '../../testing/renderApp';
+
+const daysAgo = (count, fields) =>
+  sampleSession({ date: shiftDay(localDay(new Date()), -count), ...fields });
+const openTraining = (sessions) => renderApp('dogs/biscuit', { dogs: [sampleDog()], sessions });
+
+test('one tap repeats the last session, a second tap adds nothing, and Undo takes it back', async () => {
+  await openTraining([daysAgo(2), daysAgo(1)]);
+  expect(await screen.findByLabelText('Streak: 2 days')).toBeOnTheScreen();
+
+  await press('Log again: Name · 5 min · Progressing');
+  await press(/^Logged/);
+  expect(screen.getByLabelText('Streak: 3 days')).toBeOnTheScreen();
+  expect(disk.written.filter((key) => key.includes('/sessions/'))).toHaveLength(1);
+
+  await press('Undo');
+  expect(screen.getByLabelText('Streak: 2 days')).toBeOnTheScreen();
+});
+
+test('a failed save is shown, and the form stays filled', async () => {
+  await openTraining([]);
+  await press('Add session');
+  await type('Minutes', '12');
+  disk.beforeWrite = () => Promise.reject(new Error('Disk full'));
+  await press('Save');
+  expect(await screen.findByText(/Not saved: this device’s storage is full/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('12');
+});
+
+test('the calendar, the chart and the log show the same sessions', async () => {
+  await openTraining([daysAgo(0), daysAgo(0, { skillId: 'toilet', minutes: 2 })]);
+  await press('Calendar', 'tab');
+  expect(screen.getByRole('button', { name: /^Today, .*: 2 sessions$/ })).toBeSelected();
+  expect(screen.getByLabelText(/^Bar chart. 7 min this week/)).toBeOnTheScreen();
+
+  await press('Log', 'tab');
+  await press(/^Edit Toilet training · 2 min/);
+  await type('Minutes', '4');
+  await press('Save');
+  expect(await screen.findByText('4 min · Progressing')).toBeOnTheScreen();
+});

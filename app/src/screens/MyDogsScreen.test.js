@@ -1,0 +1,33 @@
+import { sampleDog, sampleReminder, sampleSession } from '@dog-app/domain/testing/samples';
+import { screen } from '@testing-library/react-native';
+
+import { disk } from '../../testing/fakeAsyncStorage';
+import { press, renderApp, type } from '../../testing/renderApp';
+
+test('a new dog needs a name, a birth date and a sex', async () => {
+  await renderApp('dogs');
+  await press('Add a dog');
+  await press('Save');
+  for (const message of ['Enter your dog’s name.', 'Choose female or male.']) {
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  }
+  expect(screen.getByRole('alert', { name: 'Choose a date.' })).toBeOnTheScreen();
+});
+
+test('a dog is renamed, then deleted with all that is theirs', async () => {
+  await renderApp('dogs', {
+    dogs: [sampleDog()],
+    sessions: [sampleSession()],
+    reminders: [sampleReminder()],
+  });
+  await press('Edit Biscuit');
+  await type('Name', ' ポチ ');
+  await press('Save');
+
+  await press('Edit ポチ');
+  await press('Delete');
+  expect(screen.getByText(/ポチ’s 1 training session and 1 reminder/)).toBeOnTheScreen();
+  await press('Delete');
+  expect(await screen.findByText('Who do you live with?')).toBeOnTheScreen();
+  expect(JSON.stringify([...disk.values])).not.toContain('biscuit');
+});

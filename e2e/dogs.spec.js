@@ -1,0 +1,102 @@
+import {
+  sampleDog,
+  sampleExpense,
+  sampleHealthEntry,
+  sampleReminder,
+  sampleSession,
+} from '../domain/testing/samples.js';
+import { button, checkScreen, expect, tab, test, text } from './support/app.js';
+import { confirmDelete, expectStreak, openWithDog, sessionsOn } from './support/training.js';
+
+const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+test('a dog is added once, survives a relaunch and opens on Training', async ({ page }) => {
+  await openWithDog(page, { path: '/dogs', dogs: [] });
+  await checkScreen(page, 'dogs-empty');
+  await button(page, 'Add a dog').click();
+  await page.getByLabel('Name').fill('  <b>Zoë</b> 🐕 ');
+  await page.getByLabel('Birth date').fill('2026-10-28');
+  await page.getByLabel('Breed or mix').selectOption({ label: 'Cockapoo' });
+  await page.getByRole('radio', { name: 'Female' }).click();
+  await checkScreen(page, 'dog-form');
+  await button(page, 'Save').dblclick();
+  await expect(text(page, '10 weeks · Cockapoo')).toHaveCount(1);
+
+  await page.reload();
+  await card(page, '<b>Zoë</b> 🐕').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('<b>Zoë</b> 🐕');
+  await expect(tab(page, 'Training')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('bad input gets a message at its field, and loses nothing', async ({ page }) => {
+  await openWithDog(page, { path: '/dogs' });
+  await button(page, 'Add a dog').click();
+  await page.getByLabel('Name').fill('   ');
+  await button(page, 'Save').click();
+  for (const message of ['Enter your dog’s name.', 'Choose a date.', 'Choose female or male.']) {
+    await expect(text(page, message)).toBeVisible();
+  }
+  await page.getByLabel('Name').fill('x'.repeat(41));
+  await page.getByLabel('Birth date').fill('2027-01-08');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Use 40 characters or fewer.')).toBeVisible();
+  await expect(text(page, /more than a day in the future/)).toBeVisible();
+  await expect(page.getByLabel('Name')).toHaveValue('x'.repeat(41));
+  await checkScreen(page, 'dog-form-errors');
+});
+
+test('two dogs share neither a streak nor a ladder', async ({ page }) => {
+  const name = 'Sir Bartholomew Wigglesworth the Third 🐕';
+  await openWithDog(page, {
+    path: '/dogs',
+    dogs: [sampleDog(), sampleDog({ id: 'bart', name, breedId: null, birthDate: '2019-05-01' })],
+    sessions: sessionsOn('04', '05 name mastered', '06 sit'),
+  });
+  await expect(card(page, 'Biscuit')).toContainText(/3-day streak.*Learning: Sit/);
+  await expect(card(page, name)).toContainText(/0-day streak.*Learning: Name/);
+  await checkScreen(page, 'dogs');
+
+  await card(page, name).click();
+  await expectStreak(page, 0);
+  await expect(page.getByRole('button', { name: /^Step 2, Sit\. Locked/ })).toBeVisible();
+  await page.getByRole('button', { name: /^Quick log: Name/ }).click();
+  await expectStreak(page, 1);
+  await button(page, 'Back').click();
+  await expect(card(page, name)).toContainText('1-day streak');
+  await expect(card(page, 'Biscuit')).toContainText('3-day streak');
+});
+
+test('deleting a dog says what goes with them, and leaves the other dog whole', async ({
+  page,
+}) => {
+  await openWithDog(page, {
+    dogs: [sampleDog(), sampleDog({ id: 'rex', name: 'Rex' })],
+    sessions: [...sessionsOn('2026-12-31', '05'), sampleSession({ dogId: 'rex' })],
+    healthEntries: [sampleHealthEntry()],
+    expenses: [sampleExpense()],
+    reminders: [sampleReminder(), sampleReminder({ dogId: 'rex', title: 'Wormer' })],
+  });
+  await button(page, 'Start timer').click();
+  await button(page, 'Edit Biscuit').click();
+  await button(page, 'Delete').click();
+  await expect(
+    text(page, /2 training sessions, 1 health entry, 1 expense and 1 reminder/),
+  ).toBeVisible();
+  await checkScreen(page, 'dog-delete');
+  await button(page, 'Cancel').click();
+  await confirmDelete(page);
+
+  await expect(page).toHaveURL('/dogs');
+  await expect(card(page, 'Rex')).toContainText('1-day streak');
+  await expect.poll(() => storedText(page)).not.toMatch(/biscuit/i);
+  expect(await storedText(page)).toContain('Wormer');
+});
+
+test('a 26th dog is refused before anything is typed', async ({ page }) => {
+  const dogs = Array.from({ length: 25 }, (_, index) => sampleDog({ id: `dog-${index}` }));
+  await openWithDog(page, { path: '/dogs', dogs });
+  await button(page, 'Add a dog').click();
+  await expect(text(page, /at most 25 dogs/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

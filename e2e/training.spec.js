@@ -1,0 +1,202 @@
+import { skills } from '../domain/data/skills.js';
+import { sampleHistory, sampleSession } from '../domain/testing/samples.js';
+import { button, checkScreen, expect, tab, test, text } from './support/app.js';
+import {
+  addSession,
+  confirmDelete,
+  expectStreak,
+  oneTapButton,
+  openWithDog,
+  resumeAt,
+  saveSessionForm,
+  sessionRows,
+  sessionsOn,
+} from './support/training.js';
+
+const rung = (page, words) =>
+  page.getByRole('button', { name: new RegExp(`^Step \\d+, ${words}`) });
+
+const SIX_WEEKS = sessionsOn(
+  ...['11-23', '11-24', '11-26'].map((day) => `2026-${day} name tried`),
+  '2026-12-01 name mastered',
+  ...['12-02', '12-03', '12-04', '12-08', '12-09'].map((day) => `2026-${day} sit`),
+  '2026-12-10 sit mastered',
+  ...['12-15', '12-22', '12-23', '12-28', '12-29'].map((day) => `2026-${day} touch`),
+  '01 toilet',
+  '02 touch mastered',
+  '03 down tried',
+  '04 down tried',
+  '05 handling',
+  '05 down',
+);
+
+test('a first session takes one tap, and can be undone', async ({ page }) => {
+  await openWithDog(page);
+  await checkScreen(page, 'training-empty');
+  await button(page, 'Quick log: Name · 3 min · Tried').click();
+  await expectStreak(page, 1);
+  await checkScreen(page, 'training-logged');
+  await button(page, 'Log again: Name · 3 min · Tried').click();
+  await expect(text(page, '2 sessions · 6 min').first()).toBeVisible();
+  await button(page, 'Undo').click();
+  await tab(page, 'Log').click();
+  await expect(sessionRows(page)).toHaveCount(1);
+});
+
+test('a double tap saves once, however quick the save', async ({ page }) => {
+  await openWithDog(page);
+  await oneTapButton(page).dblclick({ delay: 80 });
+  await button(page, 'Add session').click();
+  await button(page, 'Save').dblclick();
+  await page.reload();
+  await tab(page, 'Log').click();
+  await expect(sessionRows(page)).toHaveCount(2);
+});
+
+test('mastering a skill unlocks the next, and one tap never passes mastery on', async ({
+  page,
+}) => {
+  await openWithDog(page);
+  await expect(rung(page, 'Sit. Locked. Master “Name” to unlock')).toBeVisible();
+  await addSession(page, { result: 'Mastered' });
+  await expect(text(page, 'Name mastered! Sit is unlocked.')).toBeVisible();
+  await expect(rung(page, 'Name. Mastered 6 Jan 2027')).toBeVisible();
+  await checkScreen(page, 'training-unlocked');
+  await button(page, 'Quick log: Sit · 3 min · Tried').click();
+  await expect(rung(page, 'Sit. Learning now · 1 session')).toBeVisible();
+  await expect(rung(page, 'Hand touch. Locked')).toBeVisible();
+
+  await tab(page, 'Log').click();
+  await sessionRows(page, 'Mastered').click();
+  await confirmDelete(page);
+  await tab(page, 'Ladder').click();
+  await expect(rung(page, 'Name. Learning now')).toBeVisible();
+  await expect(rung(page, 'Sit. 1 session')).toBeVisible();
+});
+
+test('a locked skill can be read but not logged', async ({ page }) => {
+  await openWithDog(page);
+  await button(page, 'Add session').click();
+  await expect(page.getByLabel('Skill', { exact: true })).not.toContainText('Recall');
+  await button(page, 'Cancel').click();
+  await rung(page, 'Recall').click();
+  await expect(text(page, 'Master “Stay” to unlock this')).toBeVisible();
+  await expect(text(page, /long line clipped to a harness/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Add session|Start timer|Log as/ })).toHaveCount(0);
+  await checkScreen(page, 'skill-locked');
+});
+
+test('five tries bring the fix and an easier step, and mastery leads on', async ({ page }) => {
+  const sessions = sessionsOn(...['02', '03', '04', '05'].map((day) => `${day} name tried`));
+  await openWithDog(page, { sessions });
+  await expect(text(page, /Stuck on/)).toHaveCount(0);
+  await oneTapButton(page).click();
+  await page.getByRole('button', { name: /^Stuck on “Name”/ }).click();
+  await expect(text(page, skills[0].easier)).toBeInViewport();
+  await expect(text(page, '5 sessions · 25 min').last()).toBeVisible();
+  await checkScreen(page, 'skill-stalled');
+
+  await button(page, 'Log as mastered').click();
+  await saveSessionForm(page);
+  await expect(text(page, /Stuck\?/)).toHaveCount(0);
+  await button(page, 'See lesson').click();
+  await expect(page).toHaveURL('/dogs/biscuit/skills/sit');
+  await checkScreen(page, 'skill');
+});
+
+test('bad minutes and dates get a message at their field', async ({ page }) => {
+  await openWithDog(page);
+  await button(page, 'Add session').click();
+  await page.getByLabel('Date').fill('2027-01-08');
+  for (const [minutes, message] of [
+    ['0', 'Enter 1 to 240 minutes.'],
+    ['2,5', 'Enter a whole number.'],
+    ['241', 'Enter 1 to 240 minutes.'],
+  ]) {
+    await page.getByLabel('Minutes').fill(minutes);
+    await button(page, 'Save').click();
+    await expect(text(page, message)).toBeVisible();
+    await expect(text(page, /more than a day in the future/)).toBeVisible();
+  }
+  await checkScreen(page, 'session-form-errors');
+  await saveSessionForm(page, { date: '2027-01-06', minutes: ' 240 Min ' });
+  await expect(oneTapButton(page)).toContainText('240 min');
+});
+
+test('the timer stays right through sleep and a relaunch, and fills in the minutes', async ({
+  page,
+}) => {
+  await openWithDog(page, { path: '/dogs/biscuit/skills/alone' });
+  await button(page, 'Start timer').click();
+  await expect(page.getByRole('timer')).toHaveText(/^0:0\d$/);
+  await resumeAt(page, '2027-01-06T09:12:20Z');
+  await expect(page.getByRole('timer')).toHaveText(/^12:\d\d$/);
+  await page.goto('/dogs/biscuit');
+  await button(page, 'Finish and log').click();
+  await expect(page.getByLabel('Minutes')).toHaveValue('12');
+  await checkScreen(page, 'session-form');
+  await button(page, 'Cancel').click();
+  await checkScreen(page, 'training-timer');
+
+  await button(page, 'Discard timer').click();
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('timer')).toHaveText(/^12:\d\d$/);
+  await button(page, 'Finish and log').click();
+  await saveSessionForm(page);
+  await expect(oneTapButton(page)).toContainText(/Settling alone · 1[23] min/);
+});
+
+for (const [width, height] of [
+  [320, 568],
+  [390, 844],
+  [1280, 800],
+]) {
+  test(`ladder, calendar, chart and log work at ${width} wide`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await openWithDog(page, { sessions: SIX_WEEKS });
+    await expect(oneTapButton(page)).toBeInViewport({ ratio: 1 });
+    await expect(text(page, /^Refresh “Name”: last practised 36 days ago/)).toBeVisible();
+    await checkScreen(page, `training-${width}`);
+    await tab(page, 'Ladder').click();
+    await checkScreen(page, `ladder-${width}`);
+
+    await tab(page, 'Calendar').click();
+    await expect(button(page, 'Friday 8 Jan 2027: no sessions')).toBeDisabled();
+    await button(page, 'Tuesday 5 Jan 2027: 2 sessions').click();
+    await expect(sessionRows(page)).toHaveCount(2);
+    await button(page, 'Previous month').click();
+    await button(page, 'Thursday 10 Dec 2026: 1 session, mastered a skill').click();
+    await expect(text(page, '12 days trained')).toBeVisible();
+    await checkScreen(page, `calendar-${width}`);
+    await button(page, 'Show table: Minutes a week').click();
+    await expect(page.getByRole('row', { name: '28 Dec 2026 5 25' })).toBeVisible();
+
+    await tab(page, 'Log').click();
+    await checkScreen(page, `log-${width}`);
+    await page.getByLabel('Filter by skill').selectOption({ label: 'Down (3)' });
+    await expect(sessionRows(page)).toHaveCount(3);
+  });
+}
+
+test('the top of the ladder leads on to free practice', async ({ page }) => {
+  await openWithDog(page, { sessions: sessionsOn(...skills.map(({ id }) => `05 ${id} mastered`)) });
+  await expect(text(page, '12 of 12 skills mastered')).toBeVisible();
+  await expect(oneTapButton(page)).toContainText('Free practice');
+  await checkScreen(page, 'training-complete');
+});
+
+test('twelve years of sessions scroll to their end with few rows mounted', async ({ page }) => {
+  const sessions = sampleHistory((date) => sampleSession({ date }), {
+    count: 13_140,
+    perDay: 3,
+    lastDay: '2027-01-05',
+  });
+  await openWithDog(page, { sessions });
+  await expectStreak(page, 4380);
+  await tab(page, 'Log').click();
+  await expect(async () => {
+    await page.getByTestId('training').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(sessionRows(page, ' 9 Jan 2015').last()).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  expect(await sessionRows(page).count()).toBeLessThan(100);
+});
