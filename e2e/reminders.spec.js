@@ -49,6 +49,23 @@ test.describe('with permission', () => {
     await expect(rows(page)).toContainText(['Overdue']);
   });
 
+  test('a page in the background also sends a desktop notification', async ({ page }) => {
+    await page.addInitScript(() => {
+      document.hasFocus = () => false;
+      window.notified = [];
+      window.Notification = class extends Notification {
+        constructor(title, options) {
+          super(title, options);
+          window.notified.push(title);
+        }
+      };
+    });
+    await openAt(page, '2027-01-06T12:00');
+    await addReminder(page, 'Ear drops', '12:30');
+    await page.clock.fastForward('30:00');
+    await expect.poll(() => page.evaluate(() => window.notified)).toEqual(['Ear drops']);
+  });
+
   test('overdue reminders come first, and finished ones last', async ({ page }) => {
     await openAt(page, '2027-01-06T10:00', [
       sampleReminder({

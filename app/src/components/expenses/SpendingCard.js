@@ -9,6 +9,9 @@ import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { Heading, Text } from '../common/Text';
 
+// From six digits on, the largest type would wrap on a small phone.
+const LEAST_LONG_TOTAL = 100_000;
+
 function CategoryTotal({ title, amount, share }) {
   return (
     <Column accessible role="listitem" gap="xs">
@@ -35,7 +38,9 @@ export function SpendingCard({ expenses, today, currency, children }) {
         <Heading level={3} variant="smallStrong" muted>
           Spent in {year}
         </Heading>
-        <Text variant="figure">{formatMoney(total, currency)}</Text>
+        <Text variant={total < LEAST_LONG_TOTAL ? 'figure' : 'headline'}>
+          {formatMoney(total, currency)}
+        </Text>
       </Column>
       {categories.length > 0 && (
         <Column role="list" aria-label={`${year} by category`}>
