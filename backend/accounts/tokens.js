@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { DAY_MS, instantFromNow } from '../core/clock.js';
 import { digest } from '../core/digest.js';
 
@@ -17,14 +19,15 @@ export async function issueToken(db, accountId) {
 }
 
 /** The account that a live token belongs to, or undefined. */
-export const findAccountByToken = (db, token) =>
-  db
-    .selectFrom('tokens')
-    .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
-    .select(['id', 'email', 'paid_until as paidUntil'])
-    .where('hash', '=', digest(token))
-    .where('expires_at', '>', instantFromNow())
-    .executeTakeFirst();
+export async function findAccountByToken(db, token) {
+  // Every request makes this query, and plain SQL is cheaper to assemble than the builder's.
+  const { rows } = await sql`
+    select id, email, paid_until as "paidUntil"
+    from tokens join accounts on accounts.id = tokens.account_id
+    where hash = ${digest(token)} and expires_at > ${instantFromNow()}
+  `.execute(db);
+  return rows[0];
+}
 
 export const revokeToken = (db, token) =>
   db.deleteFrom('tokens').where('hash', '=', digest(token)).execute();

@@ -18,6 +18,13 @@ async function sqlite(folder) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  // Kysely prepares a statement for every query, which costs more than running it.
+  const statements = new Map();
+  const prepareAfresh = database.prepare.bind(database);
+  database.prepare = (text) => {
+    if (!statements.has(text)) statements.set(text, prepareAfresh(text));
+    return statements.get(text);
+  };
   return { dialect: new SqliteDialect({ database }), types: { bytes: 'blob' } };
 }
 
