@@ -178,6 +178,13 @@ for (const [width, height] of [
   });
 }
 
+test('a daily reminder is set from Training', async ({ page }) => {
+  await openWithDog(page);
+  await button(page, 'Remind me daily').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Daily reminder at 18:00')).toBeVisible();
+});
+
 test('the top of the ladder leads on to free practice', async ({ page }) => {
   await openWithDog(page, { sessions: sessionsOn(...skills.map(({ id }) => `05 ${id} mastered`)) });
   await expect(text(page, '12 of 12 skills mastered')).toBeVisible();

@@ -31,7 +31,8 @@ export function describeSince(day, today) {
 
 /** Whether today still needs a session, from `summarizeStreak`. It never scolds a missed day. */
 export function describeStreak({ current, best, trainedToday }) {
-  if (trainedToday && current === best && current > 1) return 'Today is done. Your best run yet!';
+  if (trainedToday && current === best && current > 1)
+    return 'Today is done, and you’re at your best!';
   if (trainedToday) return 'Today is done. Short and happy is ideal.';
   if (current > 0) return 'Train today to keep it. A minute counts.';
   if (best > 0) return 'Rest days undo nothing. Pick up any time.';

@@ -9,7 +9,7 @@ test('the streak says whether today still needs a session', () => {
   const on = (today) => describeStreak(summarizeStreak(['2027-01-04', '2027-01-05'], today));
   assert.match(on('2027-01-03'), /starts a streak/);
   assert.match(on('2027-01-04'), /Today is done. Short/);
-  assert.match(on('2027-01-05'), /best run/);
+  assert.match(on('2027-01-05'), /at your best/);
   assert.match(on('2027-01-06'), /Train today to keep it/);
   assert.match(on('2027-01-07'), /Rest days undo nothing/);
 });

@@ -1,7 +1,7 @@
 import { everydaySkills, skills } from '../data/skills.js';
 
-/** After this many sessions in a row with no progress, a skill offers help. */
-export const STALL_SESSIONS = 5;
+// After this many sessions in a row with no progress, a skill offers help.
+const STALL_SESSIONS = 5;
 
 const NO_PRACTICE = {
   sessionCount: 0,
@@ -25,7 +25,7 @@ function tallyBySkill(sessions) {
     tally.totalMinutes += minutes;
     tally.lastOn = date;
     tally.triesInARow = result === 'tried' ? tally.triesInARow + 1 : 0;
-    if (result === 'progressing') tally.progressingOn ??= date;
+    if (result === 'progressing' && !tally.masteredOn) tally.progressingOn ??= date;
     if (result === 'mastered') tally.masteredOn ??= date;
   }
   return tallies;

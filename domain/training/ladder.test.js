@@ -53,6 +53,10 @@ test('mastering a skill unlocks the next, and keeps its first date', () => {
   assert.equal(newlyUnlocked(ladder, ladder), undefined);
 });
 
+test('a refresher after mastery is no step on the way to it', () => {
+  assert.equal(standing(daily('name mastered', 'name progressing'), 'name').progressingOn, null);
+});
+
 test('deleting the mastered session leaves a later skill with sessions open', () => {
   const { rungs } = buildLadder(daily('sit tried'));
   assert.deepEqual(

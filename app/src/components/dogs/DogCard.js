@@ -16,6 +16,8 @@ import { Touchable } from '../common/Touchable';
 import { Emblem } from '../training/Emblem';
 import { LadderBar } from '../training/LadderBar';
 
+const LONG_NAME = 10;
+
 function TrainingSummary({ training: { streak, ladder } }) {
   const next = ladder.current ? `Learning: ${ladder.current.skill.name}` : 'Ladder complete';
   return (
@@ -49,7 +51,10 @@ export function DogCard({ dog, onOpen, onEdit }) {
         <Row gap="lg" style={styles.identity}>
           <Emblem icon={mdiPaw} size={68} ground={colors.goodTint} />
           <Column fill gap="none">
-            <Text variant="headline" color={colors.oliveDark}>
+            <Text
+              variant={dog.name.length > LONG_NAME ? 'name' : 'headline'}
+              color={colors.oliveDark}
+            >
               {dog.name}
             </Text>
             <Text variant="small" muted>

@@ -40,14 +40,20 @@ function LastSeven({ days, today }) {
   );
 }
 
-export function StreakCard({ training: { streak, today }, style }) {
+/** `tall` is for standing beside the Today card, whose height it shares. */
+export function StreakCard({ training: { streak, today }, tall, style }) {
   const { color, tint } = streak.current > 0 ? tones.warning : tones.neutral;
   return (
     <Card style={[styles.card, style]}>
-      <Row spread wrap>
-        <Row accessible role="group" aria-label={`Streak: ${countOf(streak.current, 'day')}`}>
+      <Row spread wrap style={tall && styles.stacked}>
+        <Row
+          style={tall && styles.stacked}
+          accessible
+          role="group"
+          aria-label={`Streak: ${countOf(streak.current, 'day')}`}
+        >
           <Pop value={streak.current}>
-            <Emblem icon={mdiFire} size={40} color={color} ground={tint} />
+            <Emblem icon={mdiFire} size={tall ? 72 : 40} color={color} ground={tint} />
           </Pop>
           <Row style={styles.count}>
             <Text variant="figure" color={colors.oliveDark}>
@@ -58,7 +64,7 @@ export function StreakCard({ training: { streak, today }, style }) {
             </Text>
           </Row>
         </Row>
-        <Column gap="none" style={styles.records}>
+        <Column gap="none" style={tall ? styles.stacked : styles.records}>
           <Text variant="small" muted>
             Best: {countOf(streak.best, 'day')}
           </Text>
@@ -68,7 +74,9 @@ export function StreakCard({ training: { streak, today }, style }) {
         </Column>
       </Row>
       <LastSeven days={streak.lastSeven} today={today} />
-      <Text variant="small">{describeStreak(streak)}</Text>
+      <Text variant="small" centered={tall}>
+        {describeStreak(streak)}
+      </Text>
     </Card>
   );
 }
@@ -76,6 +84,7 @@ export function StreakCard({ training: { streak, today }, style }) {
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between', gap: space.sm, paddingVertical: space.md },
   count: { alignItems: 'baseline' },
-  records: { alignItems: 'flex-end' },
+  records: { flexGrow: 1, alignItems: 'flex-end' },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'center', gap: 0 },
   day: { flexShrink: 1, alignItems: 'center', gap: 2 },
 });

@@ -4,21 +4,17 @@ import { focusOf } from '@dog-app/domain/training/plan';
 import { mdiCalendarMonthOutline, mdiFormatListBulleted, mdiPlus, mdiStairsUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useTraining } from '../../store/training';
 import { space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { Column, Row } from '../common/Layout';
 import { Loading } from '../common/Spinner';
-import { DailyTrainingReminder } from '../reminders/DailyTrainingReminder';
 import { Ladder } from './Ladder';
 import { LogFilter } from './LogFilter';
 import { MonthCalendar } from './MonthCalendar';
+import { Overview } from './Overview';
 import { SessionList } from './SessionList';
-import { StreakCard } from './StreakCard';
-import { TodayCard } from './TodayCard';
 import { useSessionEditor } from './useSessionEditor';
 import { ViewTabs } from './ViewTabs';
 import { WeeklyChart } from './WeeklyChart';
@@ -57,19 +53,13 @@ function Training({ dog, training }) {
 
   const header = (
     <>
-      <Column gap="xs" onLayout={measureOverview} style={styles.overview}>
-        <Row wrap gap="md" style={styles.cards}>
-          <StreakCard training={training} style={styles.half} />
-          <TodayCard
-            dog={dog}
-            training={training}
-            editor={editor}
-            onOpenSkill={openSkill}
-            style={styles.half}
-          />
-        </Row>
-        <DailyTrainingReminder dog={dog} />
-      </Column>
+      <Overview
+        dog={dog}
+        training={training}
+        editor={editor}
+        onOpenSkill={openSkill}
+        onLayout={measureOverview}
+      />
       <ViewTabs label="Training" views={VIEWS} value={view} onChange={showView} />
       {view === 'ladder' && <Ladder ladder={ladder} onOpenSkill={openSkill} />}
       {view === 'calendar' && (
@@ -112,9 +102,3 @@ export function TrainingSection({ dog }) {
   const training = useTraining(dog.id);
   return training ? <Training dog={dog} training={training} /> : <Loading />;
 }
-
-const styles = StyleSheet.create({
-  overview: { marginBottom: -space.md },
-  cards: { alignItems: 'stretch' },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-});

@@ -15,7 +15,9 @@ function Bars({ weeks, width }) {
   const slot = width / weeks.length;
   const most = Math.max(...weeks.map(({ minutes }) => minutes));
   const last = weeks.length - 1;
-  const allFiguresFit = String(most).length * DIGIT_WIDTH < slot;
+  const figureWidth = String(most).length * DIGIT_WIDTH;
+  const allFiguresFit = figureWidth < slot;
+  const inset = figureWidth / 2;
   const peak = weeks.findIndex(({ minutes }) => minutes === most);
 
   return (
@@ -36,7 +38,11 @@ function Bars({ weeks, width }) {
               stroke={colors.olive}
             />
             {(allFiguresFit || index === peak) && (
-              <ChartText x={middle} y={BASE - height - 5} strong={index === last}>
+              <ChartText
+                x={Math.min(Math.max(middle, inset), width - inset)}
+                y={BASE - height - 5}
+                strong={index === last}
+              >
                 {minutes}
               </ChartText>
             )}
