@@ -5,7 +5,12 @@ const saved = (breedId) => ({ breedId, state: 'saved', markedAt: '2027-01-01T00:
 const COMPARED = ['Cavalier King Charles Spaniel', 'German Shorthaired Pointer', 'Poodle'];
 
 test('check 5: a fourth breed is refused, and the list is unchanged', async ({ page }) => {
-  const marks = ['cavalier-king-charles-spaniel', 'german-shorthaired-pointer', 'poodle', 'pug'].map(saved);
+  const marks = [
+    'cavalier-king-charles-spaniel',
+    'german-shorthaired-pointer',
+    'poodle',
+    'pug',
+  ].map(saved);
   const profile = sampleProfile({ homeType: 'apartment', budgetYear: 1500, cats: true });
   await openApp(page, '/compare', { profile, marks, paid: true });
   await checkScreen(page, 'compare-empty');

@@ -1,4 +1,9 @@
-import { sampleDog, sampleExpense, sampleLifeChange, sampleProfile } from '../domain/testing/samples.js';
+import {
+  sampleDog,
+  sampleExpense,
+  sampleLifeChange,
+  sampleProfile,
+} from '../domain/testing/samples.js';
 import { button, checkScreen, expect, openApp, test, text } from './support/app.js';
 
 const profile = sampleProfile({ budgetYear: 1500 });
@@ -40,8 +45,13 @@ test('check 4: a baby in year 3 with 600 less breaks the top match on cost', asy
   await expect(banner(page)).toContainText('Stops fitting in year 3: cost');
 });
 
-test('a life change takes a suggestion, refuses bad input, and is edited and deleted', async ({ page }) => {
-  await openApp(page, '/breeds/great-dane/horizon', { profile: sampleProfile({ walkMin: 90, budgetYear: 3000 }), paid: true });
+test('a life change takes a suggestion, refuses bad input, and is edited and deleted', async ({
+  page,
+}) => {
+  await openApp(page, '/breeds/great-dane/horizon', {
+    profile: sampleProfile({ walkMin: 90, budgetYear: 3000 }),
+    paid: true,
+  });
   await button(page, 'Add a life change').click();
   await page.getByRole('radio', { name: 'Move' }).click();
   await button(page, 'Use this suggestion').click();
@@ -88,8 +98,15 @@ test('tapping a year shows its figures', async ({ page }) => {
 
 test('check 8: three months at 100 start a subscriber’s cost line at 1200', async ({ page }) => {
   await page.clock.install({ time: new Date('2027-01-06T12:00Z') });
-  const expenses = ['2026-11-03', '2026-12-03', '2027-01-03'].map((date) => sampleExpense({ date, amount: 100 }));
-  await openApp(page, '/breeds/boxer/horizon', { profile, dogs: [sampleDog()], expenses, paid: true });
+  const expenses = ['2026-11-03', '2026-12-03', '2027-01-03'].map((date) =>
+    sampleExpense({ date, amount: 100 }),
+  );
+  await openApp(page, '/breeds/boxer/horizon', {
+    profile,
+    dogs: [sampleDog()],
+    expenses,
+    paid: true,
+  });
   await expect(text(page, 'needs $1,200, you offer $1,500')).toBeVisible();
   await expect(text(page, /spending on Biscuit.*November 2026 to January 2027/)).toBeVisible();
   await page.getByRole('radio', { name: 'Breed figure' }).click();

@@ -15,7 +15,9 @@ async function swipe(page, row, distance) {
   await page.mouse.up();
 }
 
-test('dismissing a free match reveals no other, and can be undone or restored', async ({ page }) => {
+test('dismissing a free match reveals no other, and can be undone or restored', async ({
+  page,
+}) => {
   await openApp(page, '/', { profile });
   await button(page, `Dismiss ${names[0]}`).click();
   await expect(page.getByRole('article')).toHaveCount(2);
@@ -32,7 +34,9 @@ test('dismissing a free match reveals no other, and can be undone or restored', 
   await checkScreen(page, 'matches-empty');
 });
 
-test('a swipe saves or dismisses without opening the breed, and a tap opens it', async ({ page }) => {
+test('a swipe saves or dismisses without opening the breed, and a tap opens it', async ({
+  page,
+}) => {
   await openApp(page, '/matches', { profile });
   await swipe(page, rowOf(page, names[0]), 150);
   await expect(button(page, `Saved: remove ${names[0]}`)).toBeVisible();
@@ -67,11 +71,18 @@ test('when nothing fits, Matches says what holds every breed back', async ({ pag
   await checkScreen(page, 'matches-poor');
 });
 
-test('check 2: a high-energy breed fails on exercise for a free user who walks 20 minutes', async ({ page }) => {
-  await openApp(page, '/library', { profile: sampleProfile({ walkMin: 20, homeType: 'apartment' }) });
+test('check 2: a high-energy breed fails on exercise for a free user who walks 20 minutes', async ({
+  page,
+}) => {
+  await openApp(page, '/library', {
+    profile: sampleProfile({ walkMin: 20, homeType: 'apartment' }),
+  });
   await page.getByLabel('Search breeds').fill('border collie');
   await page.getByRole('button', { name: /Border Collie/ }).click();
-  const risk = page.getByRole('list', { name: 'Risks' }).getByRole('listitem').filter({ hasText: 'Exercise.' });
+  const risk = page
+    .getByRole('list', { name: 'Risks' })
+    .getByRole('listitem')
+    .filter({ hasText: 'Exercise.' });
   await expect(risk).toContainText('Needs about 120 min a day, you offer 20: 100 min short');
   expect(parseInt(await risk.innerText())).toBeLessThan(50);
   await expect(text(page, '/ 100')).toHaveCount(0);
@@ -88,7 +99,12 @@ test('the Library lists mixes first, and finds a breed as people type it', async
   await expect(rows.nth(8)).toContainText('Australian Shepherd');
   await checkScreen(page, 'library');
 
-  const searches = { LAB: 'Labrador Retriever', alsatian: 'German Shepherd', 'shih-tzu': 'Shih Tzu', daschund: 'Dachshund' };
+  const searches = {
+    LAB: 'Labrador Retriever',
+    alsatian: 'German Shepherd',
+    'shih-tzu': 'Shih Tzu',
+    daschund: 'Dachshund',
+  };
   for (const [typed, name] of Object.entries(searches)) {
     await page.getByLabel('Search breeds').fill(typed);
     await expect(rows.first()).toContainText(name);

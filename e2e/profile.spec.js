@@ -6,7 +6,9 @@ const choose = (page, role, name) => page.getByRole(role, { name, exact: true })
 const slider = (page, name) => page.getByRole('slider', { name, exact: true });
 const budget = (page) => page.getByRole('textbox', { name: /Yearly budget/ });
 
-test('check 1: a newcomer gets three unlocked matches with seven reasons each', async ({ page }) => {
+test('check 1: a newcomer gets three unlocked matches with seven reasons each', async ({
+  page,
+}) => {
   await openApp(page);
   await button(page, 'Start').click();
   await slider(page, 'Walking').press('ArrowLeft');
@@ -39,7 +41,9 @@ test('check 1: a newcomer gets three unlocked matches with seven reasons each', 
   await checkScreen(page, 'matches-locked');
 });
 
-test('a missing or bad answer gets its message, and Back and a relaunch keep the rest', async ({ page }) => {
+test('a missing or bad answer gets its message, and Back and a relaunch keep the rest', async ({
+  page,
+}) => {
   await openApp(page);
   await button(page, 'Start').click();
   await slider(page, 'Walking').fill('95');

@@ -1,4 +1,9 @@
-import { sampleDog, sampleLifeChange, sampleProfile, sampleSession } from '../domain/testing/samples.js';
+import {
+  sampleDog,
+  sampleLifeChange,
+  sampleProfile,
+  sampleSession,
+} from '../domain/testing/samples.js';
 import { button, checkScreen, expect, openApp, test, text } from './support/app.js';
 
 for (const [choice, budget] of [
@@ -6,7 +11,10 @@ for (const [choice, budget] of [
   ['Keep the numbers', '£2,000 a year'],
 ]) {
   test(`changing currency: ${choice}`, async ({ page }) => {
-    const data = { profile: sampleProfile({ budgetYear: 2000 }), lifeChanges: [sampleLifeChange()] };
+    const data = {
+      profile: sampleProfile({ budgetYear: 2000 }),
+      lifeChanges: [sampleLifeChange()],
+    };
     await openApp(page, '/settings', data);
     await checkScreen(page, 'settings');
     await button(page, 'Change currency').click();
@@ -20,8 +28,15 @@ for (const [choice, budget] of [
   });
 }
 
-test('erasing asks first, and leaves only the subscription and other programs’ data', async ({ page }) => {
-  const data = { profile: sampleProfile(), dogs: [sampleDog()], sessions: [sampleSession()], paid: true };
+test('erasing asks first, and leaves only the subscription and other programs’ data', async ({
+  page,
+}) => {
+  const data = {
+    profile: sampleProfile(),
+    dogs: [sampleDog()],
+    sessions: [sampleSession()],
+    paid: true,
+  };
   await openApp(page, '/settings', data);
   await page.evaluate(() => localStorage.setItem('other', 'kept'));
   await button(page, 'Show data sources').click();
