@@ -6,10 +6,13 @@ import { costRange } from './needs.js';
 
 const SHEDDING = ['very little', 'lightly', 'steadily', 'heavily', 'very heavily'];
 
+// A converted range should not look more exact than its source.
+const roughly = (weight) => (weight > 40 ? 5 * Math.round(weight / 5) : Math.round(weight));
+
 /** Size and adult weight: "Small · 5–11 kg". */
 export function describeBuild({ size, weightKgLow, weightKgHigh }, weightUnit) {
   const [low, high] = [weightKgLow, weightKgHigh].map((kg) =>
-    Math.round(fromKilograms(kg, weightUnit)),
+    roughly(fromKilograms(kg, weightUnit)),
   );
   return `${SIZES[size]} · ${low}–${high} ${weightUnit}`;
 }

@@ -7,6 +7,7 @@ import { mdiChartTimelineVariant, mdiCompareHorizontal, mdiLockOutline } from '@
 import { BreedFacts } from '../components/breed/BreedFacts';
 import { MatchCard } from '../components/breed/MatchCard';
 import { RiskCheck } from '../components/breed/RiskCheck';
+import { SizePicture } from '../components/breed/SizePicture';
 import { Badge } from '../components/common/Badge';
 import { Button } from '../components/common/Button';
 import { Disclaimer } from '../components/common/Disclaimer';
@@ -44,9 +45,18 @@ export function BreedScreen({ navigation, route }) {
   const match = profile && scoreBreed(breed, profile);
 
   return (
-    <Screen back title={breed.name}>
+    <Screen
+      back
+      title={breed.name}
+      action={match && <MarkButtons iconsOnly breed={breed} mark={mark} />}
+    >
       <Column gap="sm">
-        <Text variant="name">{breed.summary}</Text>
+        <Row gap="md">
+          <SizePicture size={breed.size} large />
+          <Column fill>
+            <Text>{breed.summary}</Text>
+          </Column>
+        </Row>
         <Row wrap gap="xs">
           <Badge text={describeBuild(breed, weightUnit)} />
           {match && <DealBreakers match={match} />}
@@ -79,15 +89,12 @@ export function BreedScreen({ navigation, route }) {
             />
           )}
           <RiskCheck breed={breed} match={match} />
-          <Row spread wrap>
-            <MarkButtons breed={breed} mark={mark} />
-          </Row>
         </>
       ) : (
         <ProfilePrompt message="Describe your week to see how this breed fits it, and its risk check." />
       )}
       <BreedFacts breed={breed} currency={currency} />
-      <Disclaimer detail="Breed figures are typical ranges, and any one dog can fall outside them." />
+      <Disclaimer aboutBreeds />
     </Screen>
   );
 }

@@ -67,7 +67,7 @@ export function WelcomeScreen({ navigation }) {
           title="Restore a backup"
           onPress={() => navigation.navigate('Restore')}
         />
-        <Disclaimer detail="Breed figures are typical ranges, and any one dog can fall outside them." />
+        <Disclaimer aboutBreeds />
       </Column>
     </Page>
   );

@@ -10,12 +10,14 @@ import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { HealthFlag } from '../matches/MatchBadges';
+import { SizePicture } from './SizePicture';
 
-/** A compact row that leads to a breed. `detail` follows its size; `children` stand at the right. */
-export function BreedLink({ breed, detail, onPress, children }) {
+/** A compact row that leads to a breed. `detail` follows its size. */
+export function BreedLink({ breed, detail, onPress }) {
   const { weightUnit } = useUnits();
   return (
     <Touchable onPress={onPress} style={[cardFrame, styles.row]}>
+      <SizePicture size={breed.size} />
       <Column fill gap="xs">
         <Text variant="name">{breed.name}</Text>
         <Text variant="small" muted>
@@ -23,7 +25,6 @@ export function BreedLink({ breed, detail, onPress, children }) {
         </Text>
         <HealthFlag breed={breed} />
       </Column>
-      {children}
       <Icon path={mdiChevronRight} />
     </Touchable>
   );
@@ -33,8 +34,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.md,
     padding: space.md,
-    paddingLeft: space.lg,
+    paddingRight: space.xs,
   },
 });

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, space } from '../../styles/theme';
 import { IconButton } from './Button';
-import { Row } from './Layout';
-import { Heading } from './Text';
+import { Column, Row } from './Layout';
+import { Heading, Text } from './Text';
 
 /** Centres content within the page's width. */
 export const pageWidth = { width: '100%', maxWidth: sizes.content, alignSelf: 'center' };
@@ -29,7 +29,7 @@ export function Page({ style, ...props }) {
  * and `width` narrows the whole.
  * Pass `scroll={false}` when the children bring their own Page or EntryList.
  */
-export function Screen({ title, back, action, pinned, width, scroll = true, children }) {
+export function Screen({ title, subtitle, back, action, pinned, width, scroll = true, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
@@ -39,15 +39,17 @@ export function Screen({ title, back, action, pinned, width, scroll = true, chil
       <View style={[{ paddingTop: top }, back && styles.ruled]}>
         <Row gap="xs" style={[pageWidth, styles.header, back && styles.innerHeader]}>
           {back && <IconButton icon={mdiArrowLeft} label="Back" onPress={goBack} />}
-          <Heading
-            level={1}
-            variant={back ? 'title' : 'page'}
-            color={colors.olive}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Heading>
+          <Column fill gap="none">
+            <Heading
+              level={1}
+              variant={back ? 'title' : 'page'}
+              color={colors.olive}
+              numberOfLines={2}
+            >
+              {title}
+            </Heading>
+            {subtitle ? <Text variant="smallStrong">{subtitle}</Text> : null}
+          </Column>
           {action}
         </Row>
       </View>
@@ -62,7 +64,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.xs },
   innerHeader: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.sm },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  title: { flex: 1 },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
   belowRule: { paddingTop: space.md },
   page: { gap: space.lg, padding: space.lg, paddingTop: space.md, paddingBottom: space.xl },

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, space } from '../../styles/theme';
+import { Column } from './Layout';
 import { Text } from './Text';
 
-function TableRow({ cells, isHead, firstColumnShare }) {
+function TableRow({ cells, isHead, variant, firstColumnShare }) {
   return (
     <View role="row" style={styles.row}>
       {cells.map((cell, index) => (
@@ -12,7 +13,7 @@ function TableRow({ cells, isHead, firstColumnShare }) {
           role={isHead ? 'columnheader' : index === 0 ? 'rowheader' : 'cell'}
           style={[styles.cell, index === 0 && { flex: firstColumnShare }]}
         >
-          <Text variant={isHead ? 'captionStrong' : 'small'} muted={isHead || index === 0}>
+          <Text variant={variant} muted={isHead || index === 0}>
             {cell}
           </Text>
         </View>
@@ -21,15 +22,27 @@ function TableRow({ cells, isHead, firstColumnShare }) {
   );
 }
 
-/** `head` and each of `rows` are arrays of text. The first cell names its row. */
-export function Table({ label, head, rows, firstColumnShare = 1 }) {
+/** `head` and each of `rows` are arrays of text. The first cell names its row. `dense` suits wordy cells. */
+export function Table({ label, head, rows, note, dense, firstColumnShare = 1 }) {
   return (
-    <View role="table" aria-label={label}>
-      <TableRow isHead cells={head} firstColumnShare={firstColumnShare} />
-      {rows.map((cells, index) => (
-        <TableRow key={index} cells={cells} firstColumnShare={firstColumnShare} />
-      ))}
-    </View>
+    <Column gap="sm">
+      <View role="table" aria-label={label}>
+        <TableRow isHead variant="captionStrong" cells={head} firstColumnShare={firstColumnShare} />
+        {rows.map((cells, index) => (
+          <TableRow
+            key={index}
+            variant={dense ? 'caption' : 'small'}
+            cells={cells}
+            firstColumnShare={firstColumnShare}
+          />
+        ))}
+      </View>
+      {note ? (
+        <Text variant="caption" muted>
+          {note}
+        </Text>
+      ) : null}
+    </Column>
   );
 }
 

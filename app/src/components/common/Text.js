@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { colors, type } from '../../styles/theme';
 
@@ -7,9 +7,9 @@ export function Text({ variant = 'body', color = colors.text, muted, centered, s
   return (
     <NativeText
       style={[
-        type[variant],
+        variants[variant],
         { color: muted ? colors.supporting : color },
-        centered && { textAlign: 'center' },
+        centered && styles.centered,
         style,
       ]}
       {...props}
@@ -20,3 +20,9 @@ export function Text({ variant = 'body', color = colors.text, muted, centered, s
 export function Heading({ level = 2, variant = 'section', ...props }) {
   return <Text role="heading" aria-level={level} variant={variant} {...props} />;
 }
+
+const variants = StyleSheet.create(type);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

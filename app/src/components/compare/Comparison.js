@@ -76,7 +76,7 @@ export function Comparison({ breeds, profile }) {
         <Table label="Scores" head={head} rows={rows} />
       </Card>
       <Card title="Typical ranges">
-        <Table label="Typical ranges" head={head} rows={factRows} firstColumnShare={0.9} />
+        <Table dense label="Typical ranges" head={head} rows={factRows} firstColumnShare={0.9} />
         <RatesNote currency={currency} />
       </Card>
     </>

@@ -5,7 +5,7 @@ import { colors } from '../../styles/theme';
 import { ChartText } from '../common/ChartFrame';
 import { yearBands } from './yearBands';
 
-export const PLOT_HEIGHT = 92;
+export const PLOT_HEIGHT = 78;
 const TOP = 12;
 const BOTTOM = PLOT_HEIGHT - 6;
 

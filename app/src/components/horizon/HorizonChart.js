@@ -3,7 +3,7 @@ import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/theme';
 import { IconButton } from '../common/Button';
 import { ChartCanvas, ChartFrame } from '../common/ChartFrame';
 import { Column, Row } from '../common/Layout';
@@ -13,17 +13,19 @@ import { HorizonLegend } from './HorizonLegend';
 import { axisHeight, YearAxis } from './YearAxis';
 import { yearBands } from './yearBands';
 
-function describeFigures(key, { demand, capacity, broken }, currency) {
+function describeFigures(key, { demand, capacity, broken }, currency, separator = ', ') {
   const [need, offer] = [demand, capacity].map((value) => formatFigure(key, value, currency));
-  return `needs ${need}, you offer ${offer}${broken ? ': short' : ''}`;
+  return [`needs ${need}`, `you offer ${offer}`, ...(broken ? ['short'] : [])].join(separator);
 }
 
 const toTable = (years, currency) => ({
-  firstColumnShare: 0.5,
+  firstColumnShare: 0.35,
+  dense: true,
+  note: years.some(({ pastLifespan }) => pastLifespan) && '* Past the breed’s usual lifespan',
   head: ['Year', ...FACTORS.map(({ key, label }) => `${label} ${PERIODS[key]}`)],
   rows: years.map((figures) => [
-    figures.pastLifespan ? `${figures.year}, past lifespan` : `${figures.year}`,
-    ...FACTORS.map(({ key }) => describeFigures(key, figures[key], currency)),
+    figures.pastLifespan ? `${figures.year}*` : `${figures.year}`,
+    ...FACTORS.map(({ key }) => describeFigures(key, figures[key], currency, '\n')),
   ]),
 });
 
@@ -72,6 +74,9 @@ export function HorizonChart({ projection, preview, lifeChanges, currency }) {
         />
       </Row>
       <Column gap="xs">
+        <ChartCanvas label={`Years 0 to ${lastYear}`} height={axisHeight(changes)}>
+          {(width) => <YearAxis {...shared} width={width} lifeChanges={changes} />}
+        </ChartCanvas>
         {FACTORS.map(({ key, label }) => (
           <View key={key}>
             <Row spread wrap gap="none" accessible>
@@ -100,9 +105,6 @@ export function HorizonChart({ projection, preview, lifeChanges, currency }) {
             </ChartCanvas>
           </View>
         ))}
-        <ChartCanvas label={`Years 0 to ${lastYear}`} height={axisHeight(changes)}>
-          {(width) => <YearAxis {...shared} width={width} lifeChanges={changes} />}
-        </ChartCanvas>
         <YearTaps count={years.length} onSelect={setTappedYear} />
       </Column>
       <HorizonLegend years={years} hasBreak={breaks.length > 0} isPreview={Boolean(preview)} />
@@ -111,5 +113,9 @@ export function HorizonChart({ projection, preview, lifeChanges, currency }) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { marginTop: -8, backgroundColor: colors.oliveFaint, borderRadius: 8 },
+  stepper: {
+    marginTop: -space.sm,
+    backgroundColor: colors.oliveFaint,
+    borderRadius: radius.control,
+  },
 });

@@ -8,7 +8,7 @@ export function HorizonLegend({ years, hasBreak, isPreview }) {
   const keys = [
     ['The dog needs', styles.demand],
     ['You offer', styles.capacity],
-    hasBreak && ['Over 15% short, from the !', styles.shortfall],
+    hasBreak && ['! Over 15% short', styles.shortfall],
     isPreview && ['Added by the fix', styles.preview],
     years.some(({ pastLifespan }) => pastLifespan) && ['Past usual lifespan', styles.lifespan],
   ];

@@ -7,7 +7,6 @@ import { BreedLink } from '../breed/BreedLink';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Layout';
 import { Heading } from '../common/Text';
-import { ShapeThumbnail } from '../matches/FitShape';
 
 export function LastingBreeds({ breedId, profile, lifeChanges }) {
   const navigation = useNavigation();
@@ -27,9 +26,7 @@ export function LastingBreeds({ breedId, profile, lifeChanges }) {
           breed={breedById(match.breedId)}
           detail={`scores ${match.total}`}
           onPress={() => navigation.push('Breed', { breedId: match.breedId })}
-        >
-          <ShapeThumbnail dims={match.dims} size={44} />
-        </BreedLink>
+        />
       ))}
     </Column>
   );

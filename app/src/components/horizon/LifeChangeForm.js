@@ -43,7 +43,7 @@ function Suggestion({ form, profile }) {
   );
 }
 
-export function LifeChangeForm({ change, isNew, profile, onClose }) {
+export function LifeChangeForm({ change, isNew, profile, onSaved, onClose }) {
   const { currency } = profile;
   const fields = [
     choiceField('kind', 'What changes?', { options: LIFE_CHANGE_KINDS }),
@@ -67,7 +67,7 @@ export function LifeChangeForm({ change, isNew, profile, onClose }) {
       fields={fields}
       schema={lifeChangeSchema}
       record={change}
-      onSave={saveLifeChange}
+      onSave={(record) => saveLifeChange(record).then(onSaved)}
       onClose={onClose}
       deletion={
         !isNew && {

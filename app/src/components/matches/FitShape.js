@@ -38,10 +38,10 @@ const spokes = (radius) =>
     .map((corner) => `M0 0L${corner}`)
     .join('');
 
-export function ShapeThumbnail({ dims, size = 56 }) {
+export function ShapeThumbnail({ dims }) {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-30 -31 60 60">
+      <Svg width={56} height={56} viewBox="-30 -31 60 60">
         <Path d={outline(28) + spokes(28)} fill={colors.panel} stroke={colors.divider} />
         <Path
           d={outline(28, dims)}

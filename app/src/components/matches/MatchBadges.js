@@ -21,11 +21,13 @@ export function DealBreakers({ match }) {
   return <Badge tone="error" icon={mdiAlertOutline} text={text} />;
 }
 
-export function FitOverTime({ projection }) {
+/** A fit over the years is no cause for green while there is a deal-breaker today. */
+export function FitOverTime({ projection, match }) {
   const fits = projection.breakYear === null;
+  const toneOfFit = match && failingDimensions(match).length === 0 ? 'good' : 'neutral';
   return (
     <Badge
-      tone={fits ? 'good' : 'warning'}
+      tone={fits ? toneOfFit : 'warning'}
       icon={fits ? mdiCalendarCheckOutline : mdiCalendarAlertOutline}
       text={summarizeFit(projection)}
     />

@@ -27,13 +27,16 @@ import { SwipeToMark } from './SwipeToMark';
 const RANKS_WITH_REASONS = 3;
 
 // Apart from the row, so that a life change redraws only this badge.
-function RowFit({ breed }) {
+function RowFit({ breed, match }) {
   const profile = useProfile();
   const lifeChanges = useLifeChanges();
   const { lastHorizonYear: lastYear } = useAccess();
   return (
     profile && (
-      <FitOverTime projection={projectHorizon(breed, profile, lifeChanges, { lastYear })} />
+      <FitOverTime
+        match={match}
+        projection={projectHorizon(breed, profile, lifeChanges, { lastYear })}
+      />
     )
   );
 }
@@ -94,7 +97,7 @@ export const MatchRow = memo(function MatchRow({ breed, rank, match, mark }) {
             />
             <Row wrap gap="xs">
               {match && <DealBreakers match={match} />}
-              <RowFit breed={breed} />
+              <RowFit breed={breed} match={match} />
               <HealthFlag breed={breed} />
             </Row>
             {rank !== null && rank <= RANKS_WITH_REASONS && <Reasons match={match} />}

@@ -1,4 +1,4 @@
-import { mdiClose, mdiHeart } from '@mdi/js';
+import { mdiEyeOffOutline, mdiHeart } from '@mdi/js';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
@@ -21,7 +21,9 @@ function Underlay({ icon, title, color }) {
 }
 
 const saveUnderlay = () => <Underlay icon={mdiHeart} title="Save" color={colors.good} />;
-const dismissUnderlay = () => <Underlay icon={mdiClose} title="Dismiss" color={colors.error} />;
+const dismissUnderlay = () => (
+  <Underlay icon={mdiEyeOffOutline} title="Dismiss" color={colors.error} />
+);
 
 /**
  * Swiping right calls `onMark('saved')`, and left `onMark('dismissed')`. `children(unlessSwiping)`

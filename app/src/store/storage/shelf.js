@@ -113,20 +113,26 @@ async function removeKeys(shouldRemove) {
 export const removeSlots = (area, start = '') =>
   removeKeys((key) => key.startsWith(keyOf({ area, name: start }, generation)));
 
+const damagedOwnerValues = () =>
+  [...lastRead]
+    .filter(([key, { damaged }]) => damaged && generationOf(key) === generation)
+    .map(([, read]) => read);
+
 const removeOtherGenerations = () =>
   removeKeys((key) => OWNER_KEY.test(key) && generationOf(key) !== generation);
 
 /** Writes the new owner data beside the old, then switches one pointer: a cut leaves either whole. */
 export async function swapOwnerSlots(pairs) {
   await removeOtherGenerations();
+  const damaged = damagedOwnerValues();
+  // What could not be read at all cannot be set aside either, and the swap would delete it.
+  if (damaged.some(({ failed }) => failed)) throw new Error(NOT_READ);
   const next = generation + 1;
   try {
     for (const [slot, value] of pairs) {
       await store(keyOf(slot, next), encodeStored(slot.codec, value));
     }
-    for (const [key, { damaged, text }] of lastRead) {
-      if (damaged && text && generationOf(key) === generation) await setAside(key, text);
-    }
+    for (const { slot, text } of damaged) await setAside(keyOf(slot, generation), text);
     await store(keyOf(generationSlot), encodeStored(generationSlot.codec, next));
     generation = next;
   } finally {
@@ -136,7 +142,4 @@ export async function swapOwnerSlots(pairs) {
 }
 
 /** The names of the owner's slots that could not be read whole. */
-export const listDamagedSlots = () =>
-  [...lastRead]
-    .filter(([key, { damaged }]) => damaged && generationOf(key) === generation)
-    .map(([, { slot }]) => slot.name);
+export const listDamagedSlots = () => damagedOwnerValues().map(({ slot }) => slot.name);
