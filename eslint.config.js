@@ -14,7 +14,7 @@ const forbidImports = (files, message, group) => ({
 const asyncStorage = '@react-native-async-storage/*';
 
 export default [
-  { ignores: ['app/dist/', '**/.expo/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
   js.configs.recommended,
   {
     plugins: { 'simple-import-sort': importSort },

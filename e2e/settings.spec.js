@@ -44,7 +44,7 @@ test('erasing asks first, and leaves only the subscription and other programs’
   await checkScreen(page, 'settings-device');
   await button(page, 'Erase device data').click();
   await checkScreen(page, 'erase');
-  await button(page, 'Erase').click();
+  await button(page, 'Erase everything').click();
   await expect(button(page, 'Start')).toBeVisible();
   expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual([
     'dog-breed-matching/purchases/entitlement',

@@ -1,14 +1,13 @@
 // Writes the browser build to app/dist, unless it is newer than everything that it is made from.
 import './install.js';
 
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
 
-import { root, runExpo } from './run.js';
+import { exportWeb } from './exportWeb.js';
+import { root } from './run.js';
 
 const NOT_SOURCES = ['dist', 'node_modules', '.expo', 'ios', 'android'];
-const dist = join(root, 'app/dist');
 
 const changedAt = (path) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
@@ -26,12 +25,4 @@ const lastChange = Math.max(
   changedAt(join(root, 'package-lock.json')),
 );
 
-if (changedAt(join(dist, 'index.html.gz')) < lastChange) {
-  runExpo(['export', '--platform', 'web']);
-  // The server sends these as they are, instead of compressing on every request.
-  for (const name of readdirSync(dist, { recursive: true })) {
-    const file = join(dist, name);
-    if (/\.(js|html|ttf)$/.test(name))
-      writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
-  }
-}
+if (changedAt(join(root, 'app/dist/index.html.gz')) < lastChange) exportWeb('app');

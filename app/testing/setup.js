@@ -16,3 +16,13 @@ jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 // A screen's modules are compiled when a test first opens it.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Any error that React logs fails its test, but for the libraries' own timers firing between steps.
+let loggedErrors;
+beforeEach(() => {
+  loggedErrors = [];
+  jest.spyOn(console, 'error').mockImplementation((message, ...details) => {
+    if (!String(message).includes('not wrapped in act')) loggedErrors.push([message, ...details]);
+  });
+});
+afterEach(() => expect(loggedErrors).toEqual([]));

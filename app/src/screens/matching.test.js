@@ -14,7 +14,8 @@ const shows = async (words) => expect(await screen.findByText(words)).toBeOnTheS
 test('the wizard leads to three matches with seven reasons each', async () => {
   await renderApp();
   await press('Start');
-  await act(async () => fireEvent(await screen.findByLabelText('Walking'), 'valueChange', 40));
+  const slider = await screen.findByLabelText('Walking');
+  await act(async () => fireEvent(slider, 'valueChange', 40));
   await press('Next');
   await press('More: Hours out');
   await press('Next');
@@ -91,7 +92,7 @@ test('a trial started on the paywall shows in Settings, and survives erasing', a
   await press('Start free trial: Yearly');
   await shows('Free trial');
   await press('Erase device data');
-  await press('Erase');
+  await press('Erase everything');
   await press('I already have a dog');
   await press('Settings', 'tab');
   await shows('Free trial');

@@ -72,7 +72,7 @@ export function DeviceCard() {
           destructive
           title="Erase this device’s data?"
           message="Your profile, saved breeds, life changes, dogs, entries and reminders will be deleted from this device, and you will be signed out. This cannot be undone. Your backup and subscription stay."
-          confirmTitle="Erase"
+          confirmTitle="Erase everything"
           onConfirm={erase}
           onClose={() => setIsErasing(false)}
         />

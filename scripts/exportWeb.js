@@ -1,0 +1,18 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { root, runExpo } from './run.js';
+
+/** Builds the Expo app in `folder` for the browser, and gives the path of its `dist`. */
+export function exportWeb(folder) {
+  runExpo(['export', '--platform', 'web'], folder);
+  const dist = join(root, folder, 'dist');
+  // The server sends these as they are, instead of compressing on every request.
+  for (const name of readdirSync(dist, { recursive: true })) {
+    if (!/\.(js|html|ttf)$/.test(name)) continue;
+    const file = join(dist, name);
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+  return dist;
+}
