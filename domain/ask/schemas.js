@@ -63,6 +63,17 @@ export const questionTextSchema = v.pipe(
   v.nonEmpty('Type a question.'),
 );
 
+/** A question in an account's thread on the device. */
+export const questionSchema = v.object({
+  id: field.id,
+  userId: v.string(),
+  dogId: field.orNull(field.id),
+  text: questionTextSchema,
+  answer: field.orNull(v.string()),
+  state: v.picklist(['pending', 'answered', 'failed']),
+  askedAt: field.instant,
+});
+
 /** The body of `POST /ask`. `today` is the owner's calendar day, which may not be the server's. */
 export const askRequestSchema = v.object({
   dogId: field.orNull(field.id),

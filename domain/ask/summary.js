@@ -1,19 +1,19 @@
 import { shiftDay } from '../calendar/days.js';
 import { totalsBy } from '../expenses/totals.js';
-import { outstandingDueDates, titleKey } from '../health/dueDates.js';
+import { outstandingDueDates } from '../health/dueDates.js';
+import { byDate } from '../records/lists.js';
 import { orderReminders } from '../reminders/agenda.js';
 import { buildLadder } from '../training/ladder.js';
 import { summarizeStreak } from '../training/streak.js';
 import { SUMMARY_LIST_LENGTH } from './schemas.js';
 
-const oldestFirst = (a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0);
-const newestFirst = (entries) => [...entries].sort(oldestFirst).reverse();
+const newestFirst = (entries) => [...entries].sort(byDate).reverse();
 
 /** The latest entry of each title. The newest, and then those still due, are the last to be cut. */
 function summarizeTreatments(entries, stillDue) {
   const latest = new Map();
   for (const entry of newestFirst(entries)) {
-    const key = titleKey(entry.title);
+    const key = entry.title.toLowerCase();
     if (!latest.has(key) || stillDue.includes(entry)) latest.set(key, entry);
   }
   const all = [...latest.values()];
@@ -47,7 +47,7 @@ function summarizeSpending(expenses, today) {
 }
 
 function summarizeTraining(sessions, today) {
-  const inOrder = [...sessions].sort(oldestFirst);
+  const inOrder = [...sessions].sort(byDate);
   const days = inOrder.map(({ date }) => date);
   const streak = summarizeStreak(days, today);
   const { rungs, current } = buildLadder(inOrder);

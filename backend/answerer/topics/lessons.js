@@ -42,8 +42,6 @@ const TITLES = {
   world: 'Socialisation (Meeting the world)',
 };
 
-const numbered = (steps) => steps.map((step, index) => `${index + 1}. ${step}`).join('\n');
-
 /** The training lessons, as topics. */
 export const lessonTopics = [...skills, ...everydaySkills]
   .filter(({ id }) => id in CUES_BY_SKILL)
@@ -53,6 +51,10 @@ export const lessonTopics = [...skills, ...everydaySkills]
       title,
       cues: CUES_BY_SKILL[id],
       loose: HINTS_BY_SKILL[id],
-      text: `${title}. ${why}\n${numbered(steps)}\nA common snag: ${snag} ${fix}`,
+      text: [
+        `${title}. ${why}`,
+        ...steps.map((step, index) => `${index + 1}. ${step}`),
+        `A common snag: ${snag} ${fix}`,
+      ].join('\n\n'),
     };
   });

@@ -129,7 +129,7 @@ export const recordTopics = [
       walk .. enough|a_day|per_day|daily|each_day|every_day|too_much|too_far, skip|miss .. walk, jog|running_with|run_with|hike|cycling|canicross`,
     loose: 'walk|walkies|run|active',
     facts: [breed.walkingNeed, breed.walkingOffer],
-    text: 'Most adult dogs do well on one to two hours of exercise a day, split over two or more walks with time to sniff. Build distance slowly, and do less if your dog lags or is stiff afterwards.',
+    text: 'Adult dogs need from half an hour to two hours of exercise a day, by breed. Split it over two or more walks with time to sniff. Build distance slowly, and do less if your dog lags or is stiff afterwards.',
     puppy:
       'A puppy needs far less: short, gentle outings at their own pace, and no jogging or long hikes until fully grown.',
     senior: 'An older dog does best with shorter, more frequent walks on soft ground.',
