@@ -17,7 +17,7 @@ const IN_THE_QUESTION = 1.25;
 const DENIED = 0.7;
 const FURTHER_MATCH = 0.2;
 const RUNNER_UP_SHARE = 0.62;
-const LEAST_WORDS_IN_COMMON = 2;
+const LEAST_IN_COMMON = { words: 2, share: 0.35 };
 
 const QUESTION_WORDS = wordSet('how what when why which should can could where any');
 
@@ -29,6 +29,7 @@ const COMMON_WORDS =
   think this time too two use very want was way week well were what when where which while who why will with
   would year you your best help buy`);
 
+const isTelling = (word) => word.length > 2 && !COMMON_WORDS.has(word);
 const stem = (word) => word.replace(/(?<=...)(ing|ed|es|e|s)$/, '');
 
 /** Marks the words that stand between a question word and the end of its sentence. */
@@ -61,7 +62,7 @@ export function createTopicSearch(topics) {
   const looseWords = new MiniSearch({
     fields: ['title', 'cues', 'loose'],
     tokenize: splitWords,
-    processTerm: (word) => word.length > 2 && !COMMON_WORDS.has(word) && stem(word),
+    processTerm: (word) => isTelling(word) && stem(word),
     searchOptions: { boost: { title: 2, loose: 2 } },
   });
   looseWords.addAll(topics.map((topic, id) => ({ ...topic, id })));
@@ -97,8 +98,10 @@ export function createTopicSearch(topics) {
   }
 
   function findByWords(words) {
-    const [best] = looseWords.search([...new Set(words)].join(' '));
-    return best?.queryTerms.length >= LEAST_WORDS_IN_COMMON ? topics[best.id] : undefined;
+    const telling = [...new Set(words)].filter(isTelling);
+    const [best] = looseWords.search(telling.join(' '));
+    const needed = Math.max(LEAST_IN_COMMON.words, telling.length * LEAST_IN_COMMON.share);
+    return best?.queryTerms.length >= needed ? topics[best.id] : undefined;
   }
 
   return { findByCues, findByWords, vocabulary: cues.vocabulary };

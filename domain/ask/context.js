@@ -2,31 +2,51 @@ import { ATE, POO } from './synonyms.js';
 
 // Cues that change how a sign is read.
 
-/** Sayings that only sound like an emergency. Their words are ignored. */
+/** `first` directly before each of `seconds`: no small word may come between them. */
+const joined = (first, seconds) =>
+  seconds
+    .split('|')
+    .map((second) => `${first}_${second}`)
+    .join('|');
+
+/** Sayings that only sound like an emergency. Their words are ignored, so each is kept narrow. */
 export const HARMLESS = `
-  chocolate|choc lab|labrador|labradoodle|cockapoo|cocker|spaniel|poodle|coloured|colored|brown|coat|dachshund|doodle|cavapoo|puppy,
-  dog chocolate, ${ATE} dinner|breakfast|food|kibble|meal|supper|tea|lunch|treat|grass|${POO}|fine|well|normally|nothing|anything|since|today|fly|too_fast,
-  ${ATE}|took|had|gave|given his_pill|his_tablet|his_med|his_medicine|his_medication|his_wormer,
-  i_ate|we_ate|i_drank|we_drank|i_am_eating|i_was_eating|i_am_drinking|i_was_drinking|i_have_eaten,
-  eat|eats|eating dinner|breakfast|food|kibble|meal, coffee table|shop, beer garden, vacuum cleaner,
-  choke chain|collar, choke himself, pull .. choke, pass_out|collapsed|collapses on|in|onto sofa|couch|bed|lap, crate|pen|tent collapsed,
-  cannot stand it|that|being|other|the|when|his|my|cats|dogs|rain|baths|men|people|how, not stand still|for,
-  cannot|barely|hardly walk his|my|the|them|dog|past|on_a|on_the_lead|on_the_leash|nicely|far, i|we cannot|barely|hardly walk|move|stand|breathe|wake,
-  not wake me|us|the_baby|up_early|up_at|up_to|until, not get_up on|onto|the|stairs|early|until|till|in_the_morning,
-  not_moving on_walks|on_the_lead|on_the_leash|house|until, floppy ear, ear floppy, bad|smelly|stinky|fishy breath, breath smell|stink,
-  breathe|breathing in|on face|me, breath is_bad|is_really_bad|is_so_bad, blood test|work|sample|result|donor, bloody dog|hell|thing|nightmare|annoying|cat|puppy|barking,
-  drag|dragging bum|butt|bottom, hissy_fit, fit of, dying to|for, fitting in|into|a|the, fall over himself, i|we|me fell|fall|fallen,
-  blue|white|grey|gray collar|coat|fur|hair|patch|muzzle|staffy|teeth|spot|toy|ball, yellow teeth|lab|labrador, teeth yellow|white,
-  got|been|was hit with .. bill|fee, blood on .. toy|chew, bone broth, hard time .. alone|crate|training, train .. hit, me bleed, my hand|finger|arm|ankle bleed,
-  draw|drew|drawn blood, hot dog|spot, i_am|bit|so confused|panicking, hair|fur|teeth|tooth fall out, grey|gray|white|black|dark|blue spot|patch|mark|pigment, try|attempt .. not_to,
-  breathing problem|issue|difficulty & breed|pug|bulldog|frenchie|flat & do|are|which|what, heart attack .. me|us, give me|us .. heart_attack, fell|fall asleep, dropped lead|leash|treat|food|weight, lily_s_kitchen|lilys_kitchen, plant based,
-  ate|eaten dental|bully stick|bone|chew`;
+  ${joined('chocolate', 'lab|labrador|labradoodle|cockapoo|cocker|spaniel|poodle|doodle|dachshund')},
+  ${joined('chocolate', 'coloured|colored|brown|coat')}, choc_lab|coffee_table|coffee_shop|beer_garden,
+  vacuum_cleaner|plant_pot|plant_based|bone_broth|lilys_kitchen|hot_dog|hot_spot|heart_attack,
+  ${ATE} dinner|breakfast|food|kibble|meal|supper|lunch|treat|his_tea|grass|${POO}|fly|too_fast,
+  ${ATE} fine|well|normally|nothing|anything, ate|eaten dental|bully stick|bone|chew,
+  swallowed_his_pill_fine|swallowed_his_tablet_fine|a_dog_eats,
+  eat dinner|breakfast|food|kibble|meal, i_ate|we_ate|i_drank|we_drank|i_have_eaten,
+  i_am_eating|i_was_eating|i_am_drinking|i_was_drinking|i_fell|i_am_confused|i_am_panicking,
+  ${joined('choke', 'chain|collar|himself')}, choke on collar|lead|leash,
+  pass_out|collapses on|onto sofa|couch|bed|lap, passed_out|fell asleep,
+  ${joined('cannot_stand', 'it|being|other|cats|dogs|rain|baths|men|people|the_rain|the_vet')},
+  not_stand_still|cannot_stand_still|not_stand_for_the,
+  ${joined('cannot_walk', 'my|the_dog|past|on_a|on_the_lead|on_the_leash|nicely|his_today')},
+  ${joined('i_cannot', 'walk|move|stand|breathe')}|${joined('we_cannot', 'walk|move|stand')},
+  ${joined('not_wake', 'me|us|the_baby|up_early|until')}|${joined('not_get_up', 'on|onto|the|early')},
+  ${joined('not_moving', 'on_walks|on_the_lead|on_the_leash|house')}, floppy_ear|ears_are_floppy,
+  bad_breath|smelly_breath|stinky_breath|fishy_breath, breath smell|stink|bad,
+  breathe in|on face|me, breathing problem|issue & breed|pug|bulldog|frenchie|flat & do|are|which,
+  ${joined('blood', 'test|work|sample|result|donor')}, blood_on .. toy|chew, draw_blood|drew_blood,
+  ${joined('bloody', 'love|hate|well|good|awful|useless|dog|puppy|hell|thing|nightmare|annoying')},
+  me_bleed, my hand|finger|arm|ankle bleed, drag bum|butt|bottom, dying_to|dying_for,
+  hissy_fit|fit_of|fitting_in|fitting_a|fall_over_himself, hair|fur|teeth|tooth fall_out,
+  ${joined('white', 'coat|fur|hair|teeth|chest')}|${joined('blue', 'collar|staffy|eyes')},
+  ${joined('grey', 'hair|fur|muzzle')}|${joined('yellow', 'teeth|lab|labrador')}, teeth yellow|white,
+  ${joined('black', 'spot|patch')}|${joined('dark', 'spot|patch|pigment')}, hit_with .. bill|fee,
+  ${joined('dropped', 'the_lead|the_leash|weight')}`;
 
 /** Ways of asking about an illness in general. */
 export const IN_GENERAL = `
-  what|which|know|early|warning .. sign|symptom, prevent|avoid|protect|prone|risk|likely|common|hazard|cover|insurance,
-  how .. know|tell|spot|recognise|recognize, what is|are|cause, do|does|are|which .. have .. problem|issue, can|do dog|puppy|he|they get|have, look_like, learn|explain,
-  in_case, if .. ever, stop|keep .. from|getting, can .. cause, worry about`;
+  what|which|know|early|warning .. sign|symptom,
+    prevent|avoid|protect|prone|risk|likely|common|hazard|cover|insurance,
+  how .. know|tell|spot|recognise|recognize, what is|are|cause,
+    do|does|are|which .. have .. problem|issue, can|do dog|puppy|he|they get|have, look_like,
+    learn|explain,
+  in_case, if .. ever, stop|keep .. from|getting|safe, can .. cause, worry about,
+  is|are .. common|likely|covered|hereditary`;
 
 /** Words that make what follows them a supposition. */
 export const SUPPOSING = 'how .. know|tell|spot if|when|whether, in_case, if .. ever';

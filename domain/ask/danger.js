@@ -8,6 +8,7 @@ import { PAUSE, splitWords, STOP, withoutName } from './words.js';
 import { ALARMING_POINTS, EVERYDAY_CAUSES, WORRIES, WORRY_ADVICE } from './worries.js';
 
 const MOST_WORDS_BETWEEN = 3;
+const MOST_WORDS_AFTER_A_FRAME = 6;
 const MOST_ADVICE = 2;
 
 let reader;
@@ -17,7 +18,8 @@ function createReader() {
   const harmless = createCueFinder([[null, HARMLESS]]);
   const dangers = createCueFinder([
     ...SIGNS.flatMap((sign) => [
-      [{ role: 'described', sign }, sign.cues],
+      [{ role: 'described', sign }, sign.cues ?? ''],
+      [{ role: 'doubtful', sign }, sign.doubtful ?? ''],
       [{ role: 'named', sign }, sign.names ?? ''],
       [{ role: 'explained', sign }, sign.unless ?? ''],
     ]),
@@ -35,8 +37,7 @@ function createReader() {
     [{ role: 'rightNow' }, RIGHT_NOW],
   ]);
   const mend = createSpeller(new Set([...dangers.vocabulary, ...harmless.vocabulary]));
-
-  const signWords = new Set(SIGNS.flatMap(({ cues }) => cues.split(/[^a-z]+/)));
+  const signWords = new Set(SIGNS.flatMap(({ cues = '' }) => cues.split(/[^a-z]+/)));
 
   return (typed, dogName) => {
     // A dog called Blue must not hide blue gums.
@@ -72,11 +73,20 @@ export function readDanger(typed, dogName) {
   const isReal = ({ start }) =>
     !suppositions.some(({ end }) => end <= start && start - end <= MOST_WORDS_BETWEEN);
 
-  const named = says('inGeneral') && !isNow ? [] : said('named');
-  const found = [...said('described').filter(isReal), ...named]
-    .filter(isCurrent)
-    .map(({ label }) => label.sign);
+  const generalities = isNow ? [] : said('inGeneral');
+  const isParticular = ({ start }) =>
+    !generalities.some(
+      (frame) => frame.start <= start && start - frame.end <= MOST_WORDS_AFTER_A_FRAME,
+    );
+
   const explained = said('explained').map(({ label }) => label.sign);
+  const unsure = [...said('doubtful'), ...said('named').filter(isParticular)];
+  const found = [
+    ...said('described'),
+    ...unsure.filter(({ label }) => !explained.includes(label.sign)),
+  ]
+    .filter((match) => isReal(match) && isCurrent(match))
+    .map(({ label }) => label.sign);
 
   const hazardsOf = (roles) => [
     ...new Set(
@@ -95,7 +105,7 @@ export function readDanger(typed, dogName) {
 
   return {
     worry: [...worries].reduce((sum, { points }) => sum + points, 0),
-    signs: SIGNS.filter((sign) => found.includes(sign) && !explained.includes(sign)),
+    signs: SIGNS.filter((sign) => found.includes(sign)),
     eaten: says('exposure') ? mentioned : unexplained,
     askedAbout: isAsking ? mentioned : [],
   };

@@ -2,19 +2,23 @@ import { inflect, wordSet } from './words.js';
 
 /** Everyday words one slip away from a cue's word, which the speller must leave alone. */
 export const ORDINARY_WORDS = [
-  ...wordSet(`adapt ambient angel anger aspire assist babble backward badge bale bandana barley batter
-  battle beach bedside bleed belong blockade boat boost bought braid breathe bride bright bugger canal
-  cart cease cellar check chop chunk clamp clock close cloud cocky coke compose cramp crisp current
-  daughter debate delivery deterrent diary diner drier drive drone eastern eater exit extensive
-  fellow fertilize fire firefighter forth freezer garage grammar grave greasy handler hardy health
-  heath hernia hoard hover inspect latter laughter lean letter linger liter maintain make manager
-  mange matter meditation mention metal method mistaken monster mouth multiply muster neater nerve
-  niece officer outgoing overdo overdone overeat overhead overhear paddle patrol peel petty picket
-  pile plan pocket poll power predict property protest puddle pulse rally reckon remove resent
-  retire retrieve reuse reverse sack salon satin scale scar scarf scatter scold score secure sell send
-  setter shell simple sip size skater sleep sleeper sleepier slice slippery sneaker speed spell spinal
-  spout spread squat staff stain stale state steak sticker store strange stranger strike string strong
-  stronger stub stuffy stupid suck supper sweeter teat terror thirty thorough though threat tingle
-  trail tread trial trifle trough try tunnel unwilling vaginal violet visa voice warmer whisk widow
-  wire write zip`),
+  ...wordSet(`ambient angel anger assist babble backward badge bale bandana bark barley basket
+  batter battle beach bedside belong bleed blend blockade blush boat boost bought
+  breathe bride bright brunch bucket bugger canal cellar check chunk cleanser clear
+  clock close cloud cocky compose crackle cramp crisp crumble current daughter debate
+  delivery deterrent diary diner drier drive eastern eater extensive fellow fertilize
+  finer fire firefighter force forget forth freezer garage glossy grammar grave greasy
+  handler hardy health heath hernia hover infest inflamed inspect invest lager latter
+  laughter letter linger liter loaves lose lunch maintain make manager mange matter
+  meditation mention metal method mistaken monster mourning mouth multiply muster neater
+  nerve niece officer outgoing overdo overdone overeat overhead overhear paddle painter
+  papaya patrol petty picket pipe plan pocket poppy power precious predict property
+  protest puddle pulse rally reckon remove resent retire retrieve reuse reverse salon
+  satin scale scan scar scatter scold secure sell send setter setting shell simple
+  skater skip sleep sleeper sleepier slice slippery sneaker sniffle speed spell spike
+  spinal spout sprain spread square squat stack staff stain stale star start state steak
+  steam sticker stir stock store strange stranger strike string stringy strong stronger
+  stuffy stupid suck suit supper sweeter switch teat terror thirty thorough though
+  threat tickle tingle trail treacle tread trial trick trifle trough try tunnel unlock
+  unwilling vaginal vanish violet visa voice waiter warmer weigh whisk widow write`),
 ].flatMap(inflect);

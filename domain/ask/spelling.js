@@ -40,13 +40,14 @@ export function createSpeller(roots) {
   const shelves = new Map();
   const bySound = new Map();
   for (const root of roots) {
-    if (root.length >= SHORTEST.bySound) bySound.set(soundOf(root), root);
+    const rootLength = root.replace(/(ing|ed)$/, '').length;
+    if (rootLength >= SHORTEST.bySound) bySound.set(soundOf(root), root);
     for (const word of inflect(root)) {
       known.add(word);
       if (root.length < SHORTEST.anySlip) continue;
       const shelf = word[0] + word.length;
       if (!shelves.has(shelf)) shelves.set(shelf, []);
-      shelves.get(shelf).push({ word, rootLength: root.length });
+      shelves.get(shelf).push({ word, rootLength });
     }
   }
 

@@ -38,6 +38,14 @@ const PLAIN_FORMS = new Map(
     puppies: 'pups puppys',
     ate: 'eated et',
     blood: 'blod blud',
+    tongue: 'tounge tonge toungue tung',
+    vomit: 'vomet vommet',
+    grapes: 'graps',
+    teeth: 'teath',
+    leash: 'leesh',
+    flea: 'flee',
+    fleas: 'flees',
+    gums: 'gumms',
     [NUMBER]: 'two three four five six seven eight nine ten eleven twelve',
   }).flatMap(([plain, forms]) => forms.split(' ').map((form) => [form, plain.split(' ')])),
 );
@@ -73,7 +81,8 @@ export function withoutName(words, dogName) {
 
 /** `word` and its regular forms: choke, chokes, choked, choking. */
 export function inflect(word) {
-  if (word.length < 3 || /...(ing|[^e]ed)$/.test(word)) return [word];
+  if (word.length < 3 || /...[^e]ed$/.test(word)) return [word];
+  if (/...ing$/.test(word)) return [word, `${word}s`];
   if (/[^aeiou]y$/.test(word)) {
     const root = word.slice(0, -1);
     return [word, `${word}s`, `${root}ies`, `${root}ied`, `${word}ing`];

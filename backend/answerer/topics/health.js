@@ -6,7 +6,8 @@ import { anyMedicationFacts, neuteringFacts } from '../recordFacts.js';
 export const healthTopics = [
   {
     title: 'Vomiting',
-    cues: `${VOMIT}|bile|nausea|nauseous, upset|dodgy|sensitive|funny|bad|gurgling ${BELLY}, ${BELLY} upset|bug|gurgle|noise`,
+    cues: `${VOMIT}|bile|nausea|nauseous, upset|dodgy|sensitive|funny|bad|gurgling ${BELLY},
+      ${BELLY} upset|bug|gurgle|noise`,
     text: 'If your dog vomits once and is otherwise bright, offer sips of water, and small bland meals after a few hours. Phone a vet straight away for repeated vomiting, blood, a swollen belly or weakness, or if they may have swallowed something. See one if it lasts over a day.',
     puppy: 'Puppies dry out quickly, so phone the same day.',
     weight: 1.2,
@@ -20,37 +21,51 @@ export const healthTopics = [
   },
   {
     title: 'Constipation',
-    cues: `constipated|constipation, not|cannot|strain|struggle|trouble ${POO}, not been|had|done|gone .. ${POO}, hard|dry ${POO}, how_often|how_many .. ${POO}`,
+    cues: `constipated|constipation, not|cannot|strain|struggle|trouble ${POO},
+      not been|had|done|gone .. ${POO}, hard|dry ${POO}, how_often|how_many .. ${POO}`,
     text: 'Most dogs poo one to three times a day. Water, wet food and a walk help mild constipation. Don’t give laxatives. See a vet after two days with nothing, or the same day with hard straining, vomiting or pain.',
   },
   {
     title: 'Not eating',
-    cues: `appetite|fussy|picky, not|refuse|stopped|barely|hardly eat|eaten|touch_his_food|hungry|finish, off food|dinner|kibble, not|refuse|leave|skip|ignore|nose_up .. food|dinner|breakfast|kibble|meal`,
+    cues: `appetite|fussy|picky, not|refuse|stopped|barely|hardly eat|eaten|touch_his_food|hungry|
+      finish, off food|dinner|kibble, not|refuse|leave|skip|ignore|nose_up .. food|dinner|breakfast|
+      kibble|meal`,
     text: 'One missed meal in a bright dog is seldom a worry. Put food down for fifteen minutes at set times, cut the treats, and try warming it. See a vet if your dog has not eaten for a day, and sooner if they are also sick, quiet or in pain.',
     puppy: 'A puppy who misses two meals should see a vet that day.',
   },
   {
     title: 'Thirst and peeing more',
-    cues: `thirsty|thirst|dehydrated|dehydration|incontinent|incontinence|uti|cystitis|diabetes|diabetic|kidney, drink .. lot|loads|more|much|tons|constantly|enough|excessive, how_much .. water|drink,
-      ${PEE} .. lot|loads|more|often|constantly|frequently|sleep, leak|dribble .. ${PEE}, urine|bladder|urinary infection, not drink`,
+    cues: `thirsty|thirst|dehydrated|dehydration|incontinent|incontinence|uti|cystitis|diabetes|
+      diabetic|kidney, drink .. lot|loads|more|much|tons|constantly|enough|excessive,
+      how_much .. water|drink,
+      ${PEE} .. lot|loads|more|often|constantly|frequently|sleep, leak|dribble .. ${PEE},
+        urine|bladder|urinary infection, not drink`,
     loose: 'water|drink',
     text: 'Leave fresh water out at all times. Dogs drink more in heat, after exercise and on dry food. Drinking or peeing much more than usual, or leaking, can point to an infection, diabetes or kidney trouble, so see a vet within a few days and take a urine sample. Straining with nothing coming out needs a vet straight away.',
   },
   {
     title: 'Low energy',
-    cues: `lethargic|lethargy|listless|sluggish|unwell|poorly|fever|mopey|under_the_weather|off_colour|off_color, not himself|right|well, no|low|less energy, more|very|really|so|always|seem tired|quiet, is|seem|look ill|sick, shiver|tremble|shaking, in pain, dry|warm nose, take|normal .. temperature`,
+    cues: `lethargic|lethargy|listless|sluggish|unwell|poorly|fever|mopey|under_the_weather|
+      off_colour|off_color, not himself|right|well, no|low|less energy,
+      more|very|really|so|always|seem tired|quiet, is|seem|look ill|sick, shiver|tremble|shaking,
+      in pain, dry|warm nose, take|normal .. temperature`,
     loose: 'tired|pain|ill|sick|sore|hurt',
     text: 'Dogs hide pain and illness, so trust your sense that something is off. Tiredness or shivering after a big day, a fright or the cold should pass with rest and warmth. See a vet if it lasts a day, or comes with poor appetite, whimpering or fever. Pale gums, weakness or laboured breathing need one straight away.',
   },
   {
     title: 'Itching and skin',
-    cues: `itch|itchy|scratch|rash|hot_spot|hotspot|dandruff|flaky|scab|bald|mange|dermatitis|eczema|allergy|hay_fever|skin, lick|chew|bite|nibble .. paw|feet|foot|himself|his_leg|his_tail, lose|losing|loss .. fur|hair & patch|bald|clump, red .. ${BELLY}|patch|spots|armpit`,
+    cues: `itch|itchy|scratch|rash|hot_spot|hotspot|dandruff|flaky|scab|bald|mange|dermatitis|
+      eczema|allergy|hay_fever|skin, lick|chew|bite|nibble .. paw|feet|foot|himself|his_leg|
+      his_tail, lose|losing|loss .. fur|hair & patch|bald|clump,
+      red .. ${BELLY}|patch|spots|armpit`,
     breedNotes: [NOTES.skin, NOTES.bareSkin],
     text: 'Itching and paw licking most often come from fleas, an allergy or a skin infection. Check that flea treatment is up to date, rinse paws after walks, and use no human creams. See a vet if your dog’s skin is red, smelly, bald or broken, or if the itch lasts over a week.',
   },
   {
     title: 'Fleas and worms',
-    cues: 'flea|worm|wormer|deworm|dewormer|heartworm|lungworm|tapeworm|roundworm|parasite|mite|lice|giardia, flea|worm|worming|tick .. treatment|tablet|due|pill|prevention|med|medicine, rice|spaghetti .. poo|poop|bum|stool, black specks|dots|bits|dirt',
+    cues: `flea|worm|wormer|deworm|dewormer|heartworm|lungworm|tapeworm|roundworm|parasite|mite|
+      lice|giardia, flea|worm|worming|tick .. treatment|tablet|due|pill|prevention|med|medicine,
+      rice|spaghetti .. poo|poop|bum|stool, black specks|dots|bits|dirt`,
     facts: [anyMedicationFacts],
     text: 'Most flea treatments are monthly, and most adult dogs are wormed at least every three months. Your vet will match the product to your dog’s weight and your area, including heartworm or lungworm cover. For fleas, treat every pet, wash bedding hot and vacuum well. Never use a dog product on a cat.',
     puppy: 'Puppies are wormed more often, usually monthly until six months.',
@@ -64,7 +79,8 @@ export const healthTopics = [
   },
   {
     title: 'Ears',
-    cues: 'ear|earwax, shake|shaking head, ear ~ scratch|smell|smelly|itchy|red|clean|infection|stink|gunk|dirty|wax',
+    cues: `ear|earwax, shake|shaking head, ear ~ scratch|smell|smelly|itchy|red|clean|infection|
+      stink|gunk|dirty|wax`,
     breedNotes: [NOTES.ears],
     text: 'Healthy ears are pale pink and don’t smell. Wipe only what you can see, with a dog ear cleaner and never a cotton bud, and dry them after swimming. Head shaking, scratching, redness or a smell suggests an infection or a grass seed, so see a vet within a day or two.',
     weight: 1.1,
@@ -77,21 +93,27 @@ export const healthTopics = [
   },
   {
     title: 'Teeth and breath',
-    cues: 'teeth|tooth|dental|tartar|plaque|toothpaste|toothbrush|halitosis|gums, breath, brush|clean .. teeth|teath|tooth, breath ~ smell|stink|bad|smelly|stinky|awful|reek',
+    cues: `teeth|tooth|dental|tartar|plaque|toothpaste|toothbrush|halitosis|gums,
+      bad|dog|his breath, brush|clean .. teeth|tooth,
+      breath ~ smell|stink|bad|smelly|stinky|awful|reek`,
     breedNotes: [NOTES.teeth],
     text: 'Brush your dog’s teeth daily with dog toothpaste, never your own, starting with a lick from your finger. Dental chews help a little. Bad breath, brown tartar, red gums or a broken tooth need a vet’s check.',
     weight: 1.1,
   },
   {
     title: 'Teething',
-    cues: 'teething|teethe, baby|milk|puppy|adult teeth|tooth, lose|lost|losing .. tooth|teeth, teeth|tooth .. fall_out|fell_out',
+    cues: `teething|teethe, baby|milk|puppy|adult teeth|tooth, lose|lost|losing .. tooth|teeth,
+      teeth|tooth .. fall_out|fell_out`,
     text: 'Puppies lose their baby teeth from about three months, and have their adult set by seven. Extra chewing and a spot of blood on a toy are normal. Offer chilled rubber toys. Ask your vet about a baby tooth that stays, or any tooth that an adult loses.',
     weight: 1.2,
   },
   {
     title: 'Limping and stiffness',
-    cues: `limp|lame|lameness|hobble|stiff|stiffness|arthritis|arthritic|joint|hip|dysplasia|cruciate|sprain|muscle|kneecap|ivdd, hold .. leg|paw .. up, hold_up .. leg|paw, favour|favor|hurt|sore .. leg|back,
-      struggle|trouble|slow|cannot|not|reluctant .. stair|getting_up|jump_on|jump_up|jump_into|get_up_on, not .. weight_on, hop|skip .. leg`,
+    cues: `limp|lame|lameness|hobble|stiff|stiffness|arthritis|arthritic|joint|hip|dysplasia|
+      cruciate|sprain|muscle|kneecap|ivdd, hold .. leg|paw .. up, hold_up .. leg|paw,
+      favour|favor|hurt|sore .. leg|back,
+      struggle|trouble|slow|cannot|not|reluctant .. stair|getting_up|jump_on|jump_up|jump_into|
+        get_up_on, not .. weight_on, hop|skip .. leg`,
     loose: 'leg|stair',
     breedNotes: [NOTES.hips, NOTES.hipsAndElbows, NOTES.kneecaps, NOTES.discs],
     text: 'For a mild limp, check the paw for thorns or cuts, then rest your dog, with short leash walks only. See a vet if it lasts over two days, or the same day if the leg takes no weight. Stiffness after rest is often arthritis, which a vet can ease; a lean body, rugs and ramps help. Never give human painkillers.',
@@ -99,7 +121,9 @@ export const healthTopics = [
   },
   {
     title: 'Paws and small wounds',
-    cues: 'graze|scrape|thorn|splinter|grass_seed|foxtail|first_aid|wound, small|little|minor|tiny cut, paw|pad ~ cut|cracked|sore|dry|red|swollen, nail|claw|dewclaw ~ broken|broke|split|torn|ripped|cracked',
+    cues: `graze|scrape|thorn|splinter|grass_seed|foxtail|first_aid|wound,
+      small|little|minor|tiny cut, paw|pad ~ cut|cracked|sore|dry|red|swollen,
+      nail|claw|dewclaw ~ broken|broke|split|torn|ripped|cracked`,
     loose: 'paw|pad',
     text: 'Rinse a small cut or a sore paw with cooled, lightly salted water, keep it clean and stop your dog licking it. See a vet for a torn nail, a grass seed, swelling or pus, and straight away if a wound is deep or bleeds for over five minutes.',
   },
@@ -117,14 +141,16 @@ export const healthTopics = [
   },
   {
     title: 'Coughs and sneezes',
-    cues: 'cough|sneeze|honk|hack|runny_nose|snot|snotty|wheeze|gag|hiccup|snort|snore|kennel_cough, catch|have|got a_cold',
+    cues: `cough|sneeze|honk|hack|runny_nose|snot|snotty|wheeze|gag|hiccup|snort|snore|kennel_cough|
+      brachycephalic|boas|flat_faced, breathing problem|issue|difficulty, catch|have|got a_cold`,
     breedNotes: [NOTES.flatFace, NOTES.windpipe, NOTES.heartValve],
     text: 'Hiccups, the odd sneeze and short snorting “reverse sneezes” are usually harmless. A hacking cough is often kennel cough: keep your dog away from others, use a harness and phone your vet. Have loud snoring or a cough that lasts a week checked. Fast or laboured breathing needs a vet straight away.',
     weight: 1.1,
   },
   {
     title: 'Scooting',
-    cues: 'scoot|anal|gland, drag|rub|lick|wipe|slide .. bum|butt|bottom|rear|backside, fishy smell, smell fishy|of_fish|like_fish',
+    cues: `scoot|anal|gland, drag|rub|lick|wipe|slide .. bum|butt|bottom|rear|backside,
+      fishy smell, smell fishy|of_fish|like_fish`,
     text: 'Scooting, licking under the tail or a fishy smell usually means full anal glands, and sometimes worms or an allergy. A vet or nurse can check and empty them quickly. Go soon if the area is red or swollen.',
     weight: 1.2,
   },
@@ -141,36 +167,42 @@ export const healthTopics = [
   },
   {
     title: 'Neutering',
-    cues: 'neuter|spay|spey|castrate|castration|desex|sterilise|sterilize|the_snip|snipped, get|have|got his|dog|puppy fixed|done',
+    cues: `neuter|spay|spey|castrate|castration|desex|sterilise|sterilize|the_snip|snipped,
+      get|have|got his|dog|puppy fixed|done`,
     facts: [neuteringFacts],
     text: 'Neutering (spaying, for a female) prevents litters, womb infections and some cancers. The best age depends on size and sex: often six to twelve months for small dogs, and after growth ends for large ones. It is no sure fix for behaviour, and dogs need a little less food afterwards. Plan the timing with your vet.',
   },
   {
     title: 'After surgery',
-    cues: 'surgery|operation|stitches|incision|cone|anaesthetic|anesthesia|post_op, after|recover|recovery .. spay|neuter|op|castration',
+    cues: `surgery|operation|stitches|incision|cone|anaesthetic|anesthesia|post_op,
+      after|recover|recovery .. spay|neuter|op|castration`,
     text: 'After an operation, keep your dog to short leash walks for ten to fourteen days, with no jumping or baths, and keep the cone or suit on. Look at the wound daily. Phone your vet about swelling, discharge or a gap, or if they are not eating by the next day.',
   },
   {
     title: 'Seasons and pregnancy',
-    cues: 'pregnant|pregnancy|mating|mated|breeding|phantom|oestrus|estrus, in|on|first|into|his season|heat|period, heat cycle|last, have puppies, breed his|from|my',
+    cues: `pregnant|pregnancy|mating|mated|breeding|phantom|oestrus|estrus,
+      in|on|first|into|his season|heat|period, heat cycle|last, have puppies, breed his|from|my`,
     text: 'Females usually have a first season (heat) at six to twelve months, then about twice a year, for three weeks or so. Keep her on a leash and away from males throughout. Pregnancy lasts about nine weeks, so talk to your vet before breeding or soon after a mating. Illness, thirst or discharge after a season needs a vet that day.',
   },
   {
     title: 'Giving a tablet',
-    cues: 'hide|spit|spat|refuse|not_take|get_his_to_take|to_take|to_swallow|crush .. pill|tablet|med|medicine|medication, how .. give .. pill|tablet',
+    cues: `hide|spit|spat|refuse|not_take|get_his_to_take|to_take|to_swallow|crush .. pill|tablet|
+      med|medicine|medication, how .. give .. pill|tablet`,
     text: 'Hide the tablet in a small soft treat, and give it between two plain ones, quickly. Ask your vet before crushing it or giving it with food, and whether it comes as a liquid or a chew.',
     weight: 1.2,
   },
   {
     title: 'Older dogs',
-    cues: 'senior|elderly|ageing|aging|dementia|senile|geriatric|deaf|blind|confused, getting|get old|older|on_a_bit, slow down & old|year|age|older, old_age',
+    cues: `senior|elderly|ageing|aging|dementia|senile|geriatric|deaf|blind|confused,
+      getting|get old|older|on_a_bit, slow down & old|year|age|older, old_age`,
     loose: 'old_dog|older_dog',
     text: 'Keep an older dog lean and gently active, with a soft bed, rugs on slippery floors and a steady routine. Slowing down is often pain, and confusion, night waking or fading sight and hearing can be helped too, so see your vet every six months.',
     weight: 0.9,
   },
   {
     title: 'Saying goodbye',
-    cues: 'euthanasia|euthanise|euthanize|quality_of_life|say_goodbye|grieve|grief|passed_away|died|end_of_life, put .. to_sleep, put_his_down|put_the_dog_down|put_my_dog_down|be_put_down',
+    cues: `euthanasia|euthanise|euthanize|quality_of_life|say_goodbye|grieve|grief|passed_away|died|
+      end_of_life, put .. to_sleep, put_his_down|put_the_dog_down|put_my_dog_down|be_put_down`,
     text: 'I’m sorry that you are facing this. If you are weighing the decision, a diary of good and bad days helps: eating, moving, comfort and interest in you. Your vet will talk it through honestly, with no pressure. Grief for a dog is real, for people and other pets, and pet bereavement helplines are there for it.',
     weight: 1.3,
   },
@@ -183,14 +215,17 @@ export const healthTopics = [
   },
   {
     title: 'Fits',
-    cues: 'seizure|epilepsy|epileptic|convulsion',
+    cues: 'seizure|epilepsy|epileptic|convulsion, have|has|had a_fit|fits',
     breedNotes: [NOTES.epilepsy],
     text: 'In a seizure a dog may fall, stiffen, paddle and drool. Clear the space, time it, and keep your hands away from the mouth. Phone a vet straight away for a first fit, one that nears five minutes, or two in a day. A diary and a video help your vet to find the cause.',
     weight: 1.4,
   },
   {
     title: 'Emergencies and poisons',
-    cues: 'emergency|poisoning|choke|heimlich, what|which|list .. toxic|poisonous|dangerous|harmful, what|which food .. not|cannot|never|avoid|bad, what .. not|cannot|never eat|feed, toxic|poisonous food|plant',
+    cues: `emergency|poisoning|choke|heimlich,
+      what|which|list .. toxic|poisonous|dangerous|harmful,
+      what|which food .. not|cannot|never|avoid|bad, what .. not|cannot|never eat|feed,
+      toxic|poisonous food|plant, eat something .. should|bad|toxic|poisonous`,
     text: 'Keep these away from dogs: chocolate, grapes and raisins, onions and garlic, xylitol, macadamias, alcohol, caffeine, human medicines, rat bait, antifreeze and many bulbs. Phone a vet straight away if one is eaten, and for choking, collapse, trouble breathing, pale gums, a swollen belly, a fit or heavy bleeding. Save your out-of-hours number today.',
     weight: 1.2,
   },

@@ -14,7 +14,9 @@ const food = (title, names, text) => ({
 export const livingTopics = [
   {
     title: 'Feeding',
-    cues: `how_much|how_often|how_many|what_time|when .. feed|food|meal|kibble|eat, portion|overfeed|underfeed, feed|meal .. once|twice|times|schedule|a_day, always|constantly|still .. hungry|starving, greedy`,
+    cues: `how_much|how_often|how_many|what_time|when .. feed|food|meal|kibble|eat,
+      portion|overfeed|underfeed, feed|meal .. once|twice|times|schedule|a_day,
+      always|constantly|still .. hungry|starving, greedy`,
     loose: 'feed|meal|hungry',
     text: 'Feed a complete food, starting from the packet’s guide for your dog’s ideal weight, and weigh it out. Two meals a day suit most adults. Adjust a little at a time, so that you can feel the ribs and see a waist. Keep treats to a tenth of the day’s food.',
     puppy:
@@ -23,19 +25,23 @@ export const livingTopics = [
   },
   {
     title: 'Choosing and changing food',
-    cues: `grain_free|raw|vegan|vegetarian|homemade|home_cooked|nutrition|supplement|probiotic|glucosamine|fish_oil, best|which|good|right|what|wet|dry .. food|kibble|diet|brand, what .. feed,
+    cues: `grain_free|raw|vegan|vegetarian|homemade|home_cooked|nutrition|supplement|probiotic|
+      glucosamine|fish_oil, best|which|good|right|what|wet|dry .. food|kibble|diet|brand,
+      what .. feed, adult|puppy|senior food|kibble,
       switch|change|transition|move|swap .. food|kibble|diet`,
     loose: 'food|diet|kibble|vitamin',
     text: 'Any complete food for your dog’s life stage will do, wet or dry, and it needs no supplements. Change foods over a week, mixing in more of the new one each day. Adult food starts at about a year, later for large breeds. Raw, home-cooked and grain-free diets carry risks, so plan them with your vet.',
   },
   {
     title: 'Eating too fast',
-    cues: 'eat|ate|gulp|wolf|inhale|scoff .. fast|quickly|quick|seconds, slow_feeder, gulp|wolf|inhale food',
+    cues: `eat|ate|gulp|wolf|inhale|scoff .. fast|quickly|quick|seconds, slow_feeder,
+      gulp|wolf|inhale food`,
     text: 'Slow a fast eater with a slow-feeder bowl, a food toy or meals scattered on the grass. Split the food into smaller meals, and feed dogs apart.',
   },
   {
     title: 'Treats, bones and chews',
-    cues: 'bone|rawhide|antler|bully_stick|chews, how_many|best|good|healthy|what|which|too_many .. treat|snack',
+    cues: `bone|rawhide|antler|bully_stick|chews,
+      how_many|best|good|healthy|what|which|too_many .. treat|snack`,
     loose: 'treat|snack',
     text: 'Keep treats pea-sized and to a tenth of the day’s food; plain chicken and carrot work well. Never give cooked bones, which splinter. Raw bones, antlers and rawhide can break teeth or block the gut. Choose chews that a thumbnail can dent, too big to swallow, and stay nearby.',
   },
@@ -61,20 +67,23 @@ export const livingTopics = [
   ),
   {
     title: 'Grooming',
-    cues: 'groom|groomer|brush|comb|matted|matting|mats|knot|tangle|haircut|hair_cut|shave, cut|trim|clip .. hair|fur|coat',
+    cues: `groom|groomer|brush|comb|matted|matting|mats|knot|tangle|haircut|hair_cut|shave,
+      cut|trim|clip .. hair|fur|coat`,
     loose: 'coat|fur',
     facts: [breed.groomingNeed],
     text: 'Brush a short coat weekly, and a long or curly one daily, right down to the skin. Curly coats also need a clip every six to eight weeks. Leave tight mats to a groomer, and don’t shave a double coat. Keep it short and pay with treats.',
   },
   {
     title: 'Shedding',
-    cues: 'shed|moult|molt, hair|fur .. everywhere|all_over|falling_out|coming_out, lose|losing .. hair|fur, dog_hair, covered_in|full_of .. hair|fur',
+    cues: `shed|moult|molt, hair|fur .. everywhere|all_over|falling_out|coming_out,
+      lose|losing .. hair|fur, dog_hair, covered_in|full_of .. hair|fur`,
     facts: [breed.shedding],
     text: 'Most dogs shed all year, and more in spring and autumn. Brushing several times a week, daily in a moult, catches the hair first. Bald patches or itching are not normal shedding, so show them to a vet.',
   },
   {
     title: 'Allergies in people',
-    cues: 'hypoallergenic, i|wife|husband|partner|son|daughter|boyfriend|girlfriend|who .. allergic|asthma, allergic to_dogs, people|someone .. allergy',
+    cues: `hypoallergenic, i|wife|husband|partner|son|daughter|boyfriend|girlfriend|who .. allergic|
+      asthma, allergic to_dogs, people|someone .. allergy`,
     facts: [breed.shedding],
     text: 'No dog is free of allergens, which come from skin and saliva, though a low-shedding coat spreads fewer. Spend time with the very dog before you commit, keep bedrooms dog-free, and talk to a doctor.',
     weight: 1.2,
@@ -92,7 +101,9 @@ export const livingTopics = [
   },
   {
     title: 'Hot weather',
-    cues: 'heatwave|heatstroke|heat_stroke|overheat|summer|sunburn|sunscreen|pant, too|how hot|warm, hot weather|day|outside|pavement|out|car, keep .. cool, in_the_heat, leave .. in .. car',
+    cues: `heatwave|heatstroke|heat_stroke|overheat|summer|sunburn|sunscreen|pant,
+      too|how hot|warm, hot weather|day|outside|pavement|out|car, keep .. cool, in_the_heat,
+      leave .. in .. car`,
     loose: 'hot|heat|sun|degrees',
     breedNotes: [NOTES.flatFace, NOTES.heat, NOTES.bareSkin],
     text: 'In hot weather, walk early or late, carry water, and skip the walk if the pavement is too hot for your hand. Never leave a dog in a parked car. Panting should ease with rest and shade. Heavy panting with drooling, wobbling or vomiting is heatstroke: pour cool water over your dog and phone a vet straight away.',
@@ -100,7 +111,8 @@ export const livingTopics = [
   },
   {
     title: 'Cold weather',
-    cues: 'winter|snow|freezing|jumper|sweater|boots|booties, too|how cold, cold weather|outside|out, need|wear a_coat|jacket',
+    cues: `winter|snow|freezing|jumper|sweater|boots|booties, too|how cold,
+      cold weather|outside|out, need|wear a_coat|jacket`,
     loose: 'cold|rain|ice',
     text: 'Small, thin-coated, very young and old dogs need a coat near freezing, and shorter walks. Head home if your dog shivers or lifts their paws. Rinse off road salt, and keep away from frozen ponds and spilt antifreeze.',
     weight: 1.1,
@@ -112,19 +124,23 @@ export const livingTopics = [
   },
   {
     title: 'Travel',
-    cues: 'travel|carsick|car_sick|motion_sickness|road_trip|journey|flight|plane|airline|abroad|passport|camping|fly_with, car ~ sick|vomit|throw_up|drool|ride|hate|scared|anxious|whine|trip|safe|secure|puke|cry',
+    cues: `travel|carsick|car_sick|motion_sickness|road_trip|journey|flight|plane|airline|abroad|
+      passport|camping|fly_with, car ~ sick|vomit|throw_up|drool|ride|hate|scared|anxious|whine|
+      trip|safe|secure|puke|cry|used_to|nervous|get_in`,
     loose: 'in|into car, drive|trip|fly',
     text: 'In the car, use a secured crate or a crash-tested harness, and stop every two hours. For sickness or nerves, travel before meals and build up from very short, happy trips; your vet can help too. For flights or going abroad, check the microchip, rabies and airline rules months ahead.',
     weight: 1.3,
   },
   {
     title: 'Care while you are away',
-    cues: 'boarding|kennels|sitter|daycare|day_care|dog_walker|holiday|vacation, go|going|am|are away',
+    cues: `boarding|kennels|sitter|daycare|day_care|dog_walker|holiday|vacation,
+      go|going|am|are away`,
     text: 'A sitter suits a dog who likes home, and kennels or day care a sociable one. Visit first, check the licence and insurance, and try one day or night. Most ask for current vaccinations, including kennel cough. Leave food, medication and your vet’s number.',
   },
   {
     title: 'Children and babies',
-    cues: 'baby|toddler|newborn, i|we|wife|partner|girlfriend .. pregnant|expecting, good|safe|ok|around|with .. kid|child|children, family dog|pet',
+    cues: `baby|toddler|newborn, i|we|wife|partner|girlfriend .. pregnant|expecting,
+      good|safe|ok|around|with .. kid|child|children, family dog|pet`,
     loose: 'kid|child|children|son|daughter|family',
     facts: [breed.withChildren],
     text: 'Whatever the breed, an adult must watch dogs and young children together. Give your dog a place that children never go, and teach them not to hug, climb on or disturb a dog who is eating or asleep. Before a baby comes, set up gates and the new routine early, and reward calm around the baby’s things.',
@@ -137,32 +153,40 @@ export const livingTopics = [
   },
   {
     title: 'Other dogs',
-    cues: 'second dog|puppy, get|getting|add another dog|puppy, introduce .. dog|puppy, dog_park, dogs .. fight|get_along|get_on, get along|on with .. dog, rough & play|dog, play with .. dogs, good|friendly with .. dogs',
+    cues: `second dog|puppy, get|getting|add another dog|puppy, introduce .. dog|puppy, dog_park,
+      dogs .. fight|get_along|get_on, get along|on with .. dog, rough & play|dog,
+      play with .. dogs, good|friendly with .. dogs`,
     facts: [breed.withDogs],
     text: 'Introduce dogs on neutral ground, walking side by side before they meet. Good play is bouncy and takes turns, so call a break if one keeps trying to leave. At home, give each their own bed, bowl and chews, and separate them when you are out until you are sure.',
   },
   {
     title: 'Apartment life',
-    cues: 'apartment|condo|studio, in a_flat|small_flat, flat living, no|without|need garden|yard|backyard',
+    cues: `apartment|condo|studio, in a_flat|small_flat, flat living,
+      no|without|need garden|yard|backyard`,
     facts: [breed.inApartment],
     text: 'Many dogs live happily in an apartment with no yard, given enough walks and four or five toilet trips a day. Noise and energy matter more than size. Check the lease, and think about stairs for a puppy or an old dog.',
     weight: 0.9,
   },
   {
     title: 'A new dog at home',
-    cues: `bring|brought|pick_up|collect .. home|puppy & new|first|next_week|tomorrow|soon|weekend|saturday|need, puppy_proof|checklist|settle_in|settling_in, first day|week|few_days, what do|should|will i|we buy|need|get & puppy|new_dog, prepare|ready for .. puppy|dog`,
+    cues: `bring|brought|pick_up|collect .. home|puppy & new|first|next_week|tomorrow|soon|weekend|
+      saturday|need, puppy_proof|checklist|settle_in|settling_in, first day|week|few_days,
+      what do|should|will i|we buy|need|get & puppy|new_dog, prepare|ready for .. puppy|dog`,
     loose: 'new puppy|dog|rescue, adopted|rescued|rescue, just_got, getting a_puppy|a_dog',
     text: 'Have a bed, bowls, their usual food, a harness, leash, ID tag, chews and a gate ready, and put cables and medicines out of reach. Keep the first week quiet and regular, and let your dog come to you. Register with a vet. A rescue dog can take three months to feel at home.',
   },
   {
     title: 'A puppy’s first outings',
-    cues: 'when|before|how_soon|what_age|can .. puppy|he|his .. outside|go_out|first_walk|meet_other|the_park|for_walks|for_a_walk & puppy|week|vaccination|jab|shot|vaccine|vaccinated, unvaccinated',
+    cues: `when|before|how_soon|what_age|can .. puppy|he|his .. outside|go_out|first_walk|
+      meet_other|the_park|for_walks|for_a_walk & puppy|week|vaccination|jab|shot|vaccine|
+      vaccinated, unvaccinated`,
     text: 'Most puppies can walk in public a week or two after their last puppy vaccination; your vet will give you the date. Until then, use your own yard, carry your puppy out to see the world, and meet only healthy, vaccinated dogs.',
     weight: 1.4,
   },
   {
     title: 'Finding a dog',
-    cues: 'breeder|puppy_farm|puppy_mill|shelter, adopt|rescue or, should .. adopt, where .. get|buy|find .. puppy|dog, leave .. mother|mum|mom|litter',
+    cues: `breeder|puppy_farm|puppy_mill|shelter, adopt|rescue or, should .. adopt,
+      where .. get|buy|find .. puppy|dog, leave .. mother|mum|mom|litter`,
     text: 'A good shelter or breeder asks you many questions and takes the dog back if things go wrong. See a puppy with the mother, where they were raised, with health test results, and not to leave before eight weeks. An adult rescue shows you the size and temperament that you will get.',
   },
   {
@@ -172,7 +196,8 @@ export const livingTopics = [
   },
   {
     title: 'Microchips and lost dogs',
-    cues: 'microchip|chipped|id_tag|tracker|licence|license, dog|he|puppy missing, lost my_dog|our_dog, ran_away|run_away & cannot_find|lost|missing',
+    cues: `microchip|chipped|id_tag|tracker|licence|license, dog|he|puppy missing,
+      lost my_dog|our_dog, ran_away|run_away & cannot_find|lost|missing`,
     text: 'Have your dog microchipped, keep your details current and add an ID tag; many places require both. If they go missing, tell the chip database, local vets, shelters and the dog warden or animal control at once, and leave someone where they were last seen.',
   },
   {

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import * as v from 'valibot';
+
+import * as samples from '../testing/samples.js';
+import { askRequestSchema, dogRecordSchema } from './schemas.js';
+import { summarizeDog } from './summary.js';
+
+const { sampleExpense, sampleHealthEntry, sampleHistory, sampleReminder, sampleSession } = samples;
+const TODAY = '2027-01-06';
+
+const summarize = (records) =>
+  summarizeDog(
+    {
+      dog: samples.sampleDog(),
+      healthEntries: [],
+      sessions: [],
+      expenses: [],
+      reminders: [],
+      units: { currency: 'EUR', weightUnit: 'kg' },
+      ...records,
+    },
+    TODAY,
+  );
+
+test('a later entry with the same title ends the earlier due date', () => {
+  const { vaccinations } = summarize({
+    healthEntries: [
+      sampleHealthEntry({ date: '2025-01-01', nextDue: '2026-01-01' }),
+      sampleHealthEntry({ date: '2026-01-02', title: 'rabies' }),
+    ],
+  });
+  assert.deepEqual(vaccinations, [{ title: 'rabies', date: '2026-01-02', nextDue: null }]);
+});
+
+test('spending is totalled exactly, by period and category, across the new year', () => {
+  const { spending } = summarize({
+    expenses: [
+      sampleExpense({ date: '2026-12-31', amount: 0.1 }),
+      sampleExpense({ date: '2026-12-01', amount: 0.2 }),
+      sampleExpense({ date: '2027-01-01', amount: 80, category: 'vet' }),
+    ],
+  });
+  assert.deepEqual(spending, {
+    thisMonth: { vet: 80 },
+    lastMonth: { food: 0.3 },
+    thisYear: { vet: 80 },
+    lastYear: { food: 0.3 },
+    allTime: { food: 0.3, vet: 80 },
+  });
+});
+
+test('years of records give a small, valid summary that keeps what is still due', () => {
+  const history = (build) => sampleHistory(build, { count: 3000, lastDay: TODAY });
+  const types = ['vaccination', 'medication', 'vetVisit', 'weight'];
+  const summary = summarize({
+    healthEntries: history((date, index) =>
+      sampleHealthEntry({
+        date,
+        type: types[index % 4],
+        title: `Entry ${index}`,
+        weightKg: 10,
+        dose: 'secret dose',
+        notes: 'secret note',
+        nextDue: index === 0 ? '2027-03-01' : null,
+      }),
+    ),
+    sessions: history((date) => sampleSession({ date, result: 'mastered' })),
+    expenses: history((date) => sampleExpense({ date })),
+    reminders: history((date) => sampleReminder({ dueAt: `${date}T09:00` })),
+  });
+
+  assert.deepEqual(v.parse(dogRecordSchema, summary), summary);
+  assert.ok(JSON.stringify(summary).length < 5000);
+  assert.doesNotMatch(JSON.stringify(summary), /secret/);
+  assert.equal(summary.vaccinations[0].title, 'Entry 2996');
+  assert.equal(summary.vaccinations.at(-1).nextDue, '2027-03-01');
+  assert.deepEqual([summary.streak, summary.nextSkillId], [3000, 'sit']);
+});
+
+test('a request needs only its text, of 1 to 500 characters', () => {
+  const accepts = (text) => v.safeParse(askRequestSchema, { text }).success;
+  assert.deepEqual(['👩‍👩‍👧'.repeat(500), 'a'.repeat(501), ' \n '].map(accepts), [true, false, false]);
+});
