@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
@@ -11,7 +11,7 @@ import { colors } from '../styles/theme';
 import { AppFrame } from './AppFrame';
 import { navigationRef } from './navigationRef';
 import { linking, PAGES, TABS } from './routes';
-import { loadLaterScreens, RouteScreen, useScreenComponent } from './screenComponents';
+import { RouteScreen, useLaterScreens, useScreenComponent } from './screenComponents';
 
 // Phones have it on already. In a browser it puts hidden screens out of the keyboard's reach.
 if (Platform.OS === 'web') enableScreens();
@@ -63,7 +63,7 @@ function LaterBackground() {
 export function Navigator() {
   const [{ firstPage, firstTab }] = useState(chooseStart);
   const [isReady, setIsReady] = useState(false);
-  useEffect(loadLaterScreens, []);
+  useLaterScreens();
 
   return (
     <NavigationContainer

@@ -10,7 +10,6 @@ export const laterScreens = {
   Horizon: () => require('../screens/HorizonScreen').HorizonScreen,
   Library: () => require('../screens/LibraryScreen').LibraryScreen,
   Missing: () => require('../components/common/MissingScreen').MissingScreen,
-  MyDogs: () => require('../screens/MyDogsScreen').MyDogsScreen,
   Paywall: () => require('../screens/PaywallScreen').PaywallScreen,
   Profile: () => require('../screens/ProfileScreen').ProfileScreen,
   Restore: () => require('../screens/RestoreScreen').RestoreScreen,

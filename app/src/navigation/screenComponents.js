@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { Button } from '../components/common/Button';
@@ -7,15 +8,23 @@ import { fetchLaterScreens } from './fetchLaterScreens';
 const firstScreens = {
   Welcome: () => require('../screens/WelcomeScreen').WelcomeScreen,
   Matches: () => require('../screens/MatchesScreen').MatchesScreen,
+  MyDogs: () => require('../screens/MyDogsScreen').MyDogsScreen,
 };
 
 const useScreens = create(() => ({ screens: firstScreens, hasFailed: false }));
 
-export function loadLaterScreens() {
+function loadLaterScreens() {
   fetchLaterScreens().then(
     ({ laterScreens }) => useScreens.setState({ screens: { ...firstScreens, ...laterScreens } }),
     () => useScreens.setState({ hasFailed: true }),
   );
+}
+
+/** Fetches the other screens once the first has been drawn. */
+export function useLaterScreens() {
+  useEffect(() => {
+    requestAnimationFrame(() => setTimeout(loadLaterScreens));
+  }, []);
 }
 
 /** The screen's component, or undefined until it has arrived. */
@@ -25,6 +34,10 @@ export const useScreenComponent = (name) => useScreens(({ screens }) => screens[
 export function RouteScreen(props) {
   const Component = useScreenComponent(props.route.name);
   const hasFailed = useScreens((state) => state.hasFailed);
+  useEffect(() => {
+    if (!Component) loadLaterScreens();
+  }, [Component]);
+
   if (Component) return <Component {...props} />;
   if (!hasFailed) return null;
   return (

@@ -1,7 +1,7 @@
 import { Chat } from '../components/ask/Chat';
 import { SignInPrompt } from '../components/ask/SignInPrompt';
+import { Loading } from '../components/common/Loading';
 import { Screen } from '../components/common/Screen';
-import { Loading } from '../components/common/Spinner';
 import { useAccount } from '../store/account';
 import { useQuestions, useUnsentQuestion } from '../store/questions';
 

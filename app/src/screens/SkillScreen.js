@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 
 import { SectionHeading } from '../components/common/Card';
 import { EmptyState } from '../components/common/EmptyState';
+import { Loading } from '../components/common/Loading';
 import { MissingScreen } from '../components/common/MissingScreen';
 import { Screen } from '../components/common/Screen';
-import { Loading } from '../components/common/Spinner';
 import { Lesson } from '../components/training/Lesson';
 import { PracticeButtons, RunningTimer } from '../components/training/PracticeControls';
 import { SessionList } from '../components/training/SessionList';

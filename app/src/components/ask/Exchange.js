@@ -54,7 +54,7 @@ export function Exchange({ question, busy, onRetry }) {
       {state === 'answered' ? <Answer answer={answer} /> : <VetLine question={question} />}
       {state === 'pending' && (
         <Row style={[styles.bubble, styles.reply]}>
-          <Spinner size={16} />
+          <Spinner />
           <Text muted>Finding an answer…</Text>
         </Row>
       )}

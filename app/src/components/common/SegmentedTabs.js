@@ -1,45 +1,65 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '../../styles/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** In-page tabs. `tabs` maps each key to its title. They wrap when text is large. */
-export function SegmentedTabs({ label, tabs, value, onChange }) {
+/**
+ * In-page tabs. `tabs` maps each key to its title, and `icons` to its icon. They wrap when text is
+ * large. `underlined` is for a second level, so that it does not rival the first.
+ */
+export function SegmentedTabs({ label, tabs, icons, underlined, value, onChange }) {
+  const look = underlined ? underlinedLook : filledLook;
   return (
-    <View role="tablist" aria-label={label} style={styles.strip}>
-      {Object.entries(tabs).map(([key, title]) => (
-        <Touchable
-          key={key}
-          role="tab"
-          aria-selected={key === value}
-          onPress={() => onChange(key)}
-          style={[styles.tab, key === value && styles.selected]}
-        >
-          <Text variant="smallStrong" color={key === value ? colors.onOlive : colors.oliveDark}>
-            {title}
-          </Text>
-        </Touchable>
-      ))}
+    <View role="tablist" aria-label={label} style={[styles.strip, look.strip]}>
+      {Object.entries(tabs).map(([key, title]) => {
+        const isSelected = key === value;
+        const color = isSelected && !underlined ? colors.onOlive : colors.oliveDark;
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(key)}
+            style={[styles.tab, look.tab, isSelected && look.selected]}
+          >
+            {icons && <Icon path={icons[key]} size={20} color={color} />}
+            <Text variant={underlined && !isSelected ? 'small' : 'smallStrong'} color={color}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  strip: { flexDirection: 'row', flexWrap: 'wrap' },
+  tab: {
+    flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
+});
+
+const filledLook = {
+  strip: {
     padding: 3,
     backgroundColor: colors.card,
     borderColor: colors.divider,
     borderWidth: 1,
     borderRadius: radius.control + 2,
   },
-  tab: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.control,
-  },
+  tab: { borderRadius: radius.control },
   selected: { backgroundColor: colors.olive },
-});
+};
+
+const underlinedLook = {
+  strip: { borderBottomWidth: 1, borderBottomColor: colors.oliveSoft },
+  tab: { marginBottom: -1, borderBottomWidth: 3, borderBottomColor: colors.transparent },
+  selected: { borderBottomColor: colors.olive },
+};

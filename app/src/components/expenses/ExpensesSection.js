@@ -22,7 +22,7 @@ import { Button } from '../common/Button';
 import { SectionHeading } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { EntryList, EntryRow } from '../common/EntryList';
-import { Loading } from '../common/Spinner';
+import { Loading } from '../common/Loading';
 import { ExpenseForm } from './ExpenseForm';
 import { HorizonLink } from './HorizonLink';
 import { SpendingCard } from './SpendingCard';

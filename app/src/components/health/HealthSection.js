@@ -17,7 +17,7 @@ import { SectionHeading } from '../common/Card';
 import { Disclaimer } from '../common/Disclaimer';
 import { EmptyState } from '../common/EmptyState';
 import { EntryList, EntryRow } from '../common/EntryList';
-import { Loading } from '../common/Spinner';
+import { Loading } from '../common/Loading';
 import { useReminderForm } from '../reminders/useReminderForm';
 import { DueDates } from './DueDates';
 import { HealthForm } from './HealthForm';

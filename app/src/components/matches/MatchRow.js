@@ -80,41 +80,29 @@ export const MatchRow = memo(function MatchRow({ breed, rank, match, mark }) {
 
   return (
     <SwipeToMark onMark={(after) => after !== mark && markWithUndo(breed, mark, after)}>
-      {(unlessSwiping) => (
-        <View role="article" aria-label={breed.name} style={cardFrame}>
-          {/* The whole card takes a tap; screen readers and the keyboard use the summary. */}
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={unlessSwiping(open('Breed'))}
-            style={styles.body}
-          >
-            <Summary
-              breed={breed}
-              rank={rank}
-              match={match}
-              onPress={unlessSwiping(open('Breed'))}
-            />
-            <Row wrap gap="xs">
-              {match && <DealBreakers match={match} />}
-              <RowFit breed={breed} match={match} />
-              <HealthFlag breed={breed} />
-            </Row>
-            {rank !== null && rank <= RANKS_WITH_REASONS && <Reasons match={match} />}
-          </Pressable>
-          <Row spread wrap gap="none" style={styles.actions}>
-            <MarkButtons breed={breed} mark={mark} />
-            <Button
-              small
-              variant="plain"
-              icon={mdiChartTimelineVariant}
-              title="Horizon"
-              label={`Horizon for ${breed.name}`}
-              onPress={unlessSwiping(open('Horizon'))}
-            />
+      <View role="article" aria-label={breed.name} style={cardFrame}>
+        {/* The whole card takes a tap; screen readers and the keyboard use the summary. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={open('Breed')} style={styles.body}>
+          <Summary breed={breed} rank={rank} match={match} onPress={open('Breed')} />
+          <Row wrap gap="xs">
+            {match && <DealBreakers match={match} />}
+            <RowFit breed={breed} match={match} />
+            <HealthFlag breed={breed} />
           </Row>
-        </View>
-      )}
+          {rank !== null && rank <= RANKS_WITH_REASONS && <Reasons match={match} />}
+        </Pressable>
+        <Row spread wrap gap="none" style={styles.actions}>
+          <MarkButtons breed={breed} mark={mark} />
+          <Button
+            small
+            variant="plain"
+            icon={mdiChartTimelineVariant}
+            title="Horizon"
+            label={`Horizon for ${breed.name}`}
+            onPress={open('Horizon')}
+          />
+        </Row>
+      </View>
     </SwipeToMark>
   );
 });

@@ -9,21 +9,22 @@ import { useTraining } from '../../store/training';
 import { space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { Loading } from '../common/Spinner';
+import { Loading } from '../common/Loading';
+import { SegmentedTabs } from '../common/SegmentedTabs';
 import { Ladder } from './Ladder';
 import { LogFilter } from './LogFilter';
 import { MonthCalendar } from './MonthCalendar';
 import { Overview } from './Overview';
 import { SessionList } from './SessionList';
 import { useSessionEditor } from './useSessionEditor';
-import { ViewTabs } from './ViewTabs';
 import { WeeklyChart } from './WeeklyChart';
 
-const VIEWS = [
-  { key: 'ladder', title: 'Ladder', icon: mdiStairsUp },
-  { key: 'calendar', title: 'Calendar', icon: mdiCalendarMonthOutline },
-  { key: 'log', title: 'Log', icon: mdiFormatListBulleted },
-];
+const VIEWS = { ladder: 'Ladder', calendar: 'Calendar', log: 'Log' };
+const ICONS = {
+  ladder: mdiStairsUp,
+  calendar: mdiCalendarMonthOutline,
+  log: mdiFormatListBulleted,
+};
 
 function Training({ dog, training }) {
   const { sessions, ladder, today } = training;
@@ -60,7 +61,14 @@ function Training({ dog, training }) {
         onOpenSkill={openSkill}
         onLayout={measureOverview}
       />
-      <ViewTabs label="Training" views={VIEWS} value={view} onChange={showView} />
+      <SegmentedTabs
+        underlined
+        label="Training"
+        tabs={VIEWS}
+        icons={ICONS}
+        value={view}
+        onChange={showView}
+      />
       {view === 'ladder' && <Ladder ladder={ladder} onOpenSkill={openSkill} />}
       {view === 'calendar' && (
         <>
