@@ -7,16 +7,15 @@ import { ATE, MEDICINE } from './synonyms.js';
 export const HAZARDS = [
   {
     cues: `chocolate|choc|choccy|chocky|choco|cocoa|cacao|brownie|nutella|easter_egg|
-      advent_calendar|
-      malteser|snickers|hershey|cadbury|dairy_milk|kitkat|kit_kat|lindt|toblerone|quality_street|
-        celebrations|ferrero|twix|minstrels|smarties|reeses|m_ms|selection_box`,
+      advent_calendar|malteser|snickers|hershey|cadbury|dairy_milk|kitkat|kit_kat|lindt|toblerone|
+      quality_street|celebrations|ferrero|twix|minstrels|smarties|reeses|m_ms|selection_box`,
     everyday: 'oreo|fudge|truffle|halloween_candy|candy_bar|mars_bar',
     why: 'Chocolate is poisonous to dogs. Dark chocolate and cocoa are the strongest, and signs can take hours to show.',
   },
   {
     cues: `grape|raisin|sultana|currant|mince_pie|christmas_pudding|christmas_cake|xmas_pudding|
       xmas_cake|fruit_cake|fruitcake|hot_cross|trail_mix|malt_loaf|panettone|stollen|
-        cream_of_tartar`,
+      cream_of_tartar`,
     everyday: 'fruit_loaf|teacake|fruit_scone|muesli|tamarind',
     why: 'Grapes, raisins, sultanas and currants can cause kidney failure in dogs, and no amount is known to be safe.',
   },
@@ -50,34 +49,33 @@ export const HAZARDS = [
     why: 'Cannabis, nicotine and other drugs are poisonous to dogs. A vet only needs to know what it was, so tell them plainly.',
   },
   {
-    cues: `ibuprofen|nurofen|neurofen|advil|motrin|naproxen|aleve|paracetamol|acetaminophen|tylenol|
-      panadol|calpol|aspirin|codeine|codamol|diclofenac|voltarol|voltaren|excedrin|oxycodone|lemsip|
-      nyquil|sudafed`,
+    cues: `ibuprofen|nurofen|neurofen|advil|motrin|naproxen|aleve|paracetamol|acetaminophen|
+      tylenol|panadol|calpol|aspirin|codeine|codamol|diclofenac|voltarol|voltaren|excedrin|
+      oxycodone|lemsip|nyquil|sudafed`,
     everyday: 'human_painkiller|human_pain|my_painkiller|our_painkiller|people_painkiller',
     why: 'Human painkillers such as ibuprofen, paracetamol (acetaminophen) and aspirin can damage a dog’s stomach, kidneys or liver. Only a vet can choose a safe medicine and dose.',
   },
   {
     cues: `antidepressant|anti_depressant|sertraline|zoloft|citalopram|lexapro|adderall|ritalin|
-      vyvanse|
-      xanax|ambien|beta_blocker|warfarin|metformin|statin|birth_control|contraceptive|minoxidil`,
-    everyday: `my ${MEDICINE}, human|sleeping|pressure|diet|adhd|iron|wifes|husbands|mums|moms|dads|
-      nans|
-      grandmas|grandads|grandpas|partners|sons|daughters|heart|thyroid|diabetes ${MEDICINE} & i|my|
-        our|human|wifes|husbands|mums|moms|dads|nans|grandmas|grandads|grandpas,
-      pill_box|pill_bottle|pill_organiser|
-      pill_organizer|blister_pack|my_vitamin|vitamin_d|multivitamin|inhaler|psoriasis_cream`,
+      vyvanse|xanax|ambien|beta_blocker|warfarin|metformin|statin|birth_control|contraceptive|
+      minoxidil`,
+    everyday: `my ${MEDICINE},
+      human|sleeping|pressure|diet|adhd|iron|wifes|husbands|mums|moms|dads|nans|grandmas|grandads|
+        grandpas|partners|sons|daughters|heart|thyroid|diabetes ${MEDICINE} & i|my|our|human|
+        wifes|husbands|mums|moms|dads|nans|grandmas|grandads|grandpas,
+      pill_box|pill_bottle|pill_organiser|pill_organizer|blister_pack|my_vitamin|vitamin_d|
+        multivitamin|inhaler|psoriasis_cream`,
     why: 'Medicines meant for people can poison a dog, sometimes with a single tablet.',
   },
   {
-    cues: `rat|mouse|mice|rodent|slug|snail|ant|roach|cockroach|mole|gopher|insect|bug|weed poison|
-      bait|killer|
-      pellet|block, slug|rat|ant|mouse stuff|powder|granules,
-        stuff|pellet|down|out for rats|mice|slugs|ants|snails,
+    cues: `rat|mouse|mice|rodent|slug|snail|ant|roach|cockroach|mole|gopher|insect|bug|
+        weed poison|bait|killer|pellet|block,
+      slug|rat|ant|mouse stuff|powder|granules,
+      stuff|pellet|down|out for rats|mice|slugs|ants|snails,
       bait|rodenticide|ratsak|weedkiller|metaldehyde|d_con`,
     everyday: `pesticide|insecticide|herbicide|roundup|fertiliser|fertilizer|bone_meal|lawn_feed|
       plant_food|mothball|moth_ball|ant_trap|ant_powder|flea_collar|blue_pellet|green_pellet|
-        blue_block|green_block|
-      blue_cube|blue_stuff|blue_grain|blue_granules`,
+      blue_block|green_block|blue_cube|blue_stuff|blue_grain|blue_granules`,
     why: 'Rat bait, slug pellets and other pest or garden chemicals can kill a dog, even one that seems well for days.',
   },
   {
@@ -87,54 +85,46 @@ export const HAZARDS = [
     why: 'A few licks of antifreeze can destroy a dog’s kidneys, and treatment only works in the first hours.',
   },
   {
-    everyday: `bleach|detergent|disinfectant|cleaner|cleaning_product|cleaning_fluid|cleaning_spray|
-      chemical|laundry_pod|tide_pod|washing_pod|washing_powder|washing_up_liquid|fabric_softener|
-        descaler|
-      petrol|gasoline|diesel|motor_oil|paint|white_spirit|turps|glue|superglue|tea_tree|
-        essential_oil|
-      reed_diffuser|sanitiser|sanitizer|firelighter|lighter_fluid|glow_stick|hand_warmer|ice_pack|
-        polish_remover|
-      toilet_block|chlorine|unblock|drano|dettol|zoflora|clorox|lysol|antibac|acid|solvent|varnish,
-        dishwasher|laundry|washing tablet|pod|capsule|tab`,
+    everyday: `bleach|detergent|disinfectant|cleaner|cleaning_product|cleaning_fluid|
+        cleaning_spray|chemical|laundry_pod|tide_pod|washing_pod|washing_powder|washing_up_liquid|
+        fabric_softener|descaler|petrol|gasoline|diesel|motor_oil|paint|white_spirit|turps|glue|
+        superglue|tea_tree|essential_oil|reed_diffuser|sanitiser|sanitizer|firelighter|
+        lighter_fluid|glow_stick|hand_warmer|ice_pack|polish_remover|toilet_block|chlorine|
+        unblock|drano|dettol|zoflora|clorox|lysol|antibac|acid|solvent|varnish,
+      dishwasher|laundry|washing tablet|pod|capsule|tab`,
     why: 'Cleaners, fuels, glues and essential oils can burn a dog’s mouth and gut or poison them.',
   },
   {
     cues: 'toadstool|death_cap|sago|cycad|oleander|foxglove|laburnum|hemlock|green_algae',
     everyday: `mushroom|fungus|fungi|lily|daffodil|daff|tulip|bulb|hyacinth|crocus|azalea|
-      rhododendron|yew|ivy|
-      conker|acorn|horse_chestnut|mistletoe|holly|poinsettia|hydrangea|wisteria|bluebell|aloe|
-        pothos|
-      monstera|philodendron|dieffenbachia|amaryllis|cyclamen|nightshade|rhubarb|houseplant|plant|
-        algae|
-      toad|wild_berry|red_berry|some_berry`,
+      rhododendron|yew|ivy|conker|acorn|horse_chestnut|mistletoe|holly|poinsettia|hydrangea|
+      wisteria|bluebell|aloe|pothos|monstera|philodendron|dieffenbachia|amaryllis|cyclamen|
+      nightshade|rhubarb|houseplant|plant|algae|toad|wild_berry|red_berry|some_berry`,
     why: 'Many plants and bulbs are poisonous to dogs, including daffodils, tulips, lilies, azaleas, yew, sago palm, conkers and acorns. So are wild mushrooms, toads and blue-green algae.',
   },
 ];
 
 /** Signs that the dog has had some. */
-export const EXPOSURE = `
-  ${ATE}|chewed|licked|nibbled|stole|stolen|nicked|pinched|snatched|grabbed|raided|swiped|snuck|
-    sneaked|tasted|sipped|slurped|mouthed|snagged|bit_into|bitten_into|helped_himself|gave|given|
-      fed|
-    shared|exposed|swam|swum|accidentally|by_accident|by_mistake|in_his_mouth|ripped|tore|torn|
-      shredded|finished|scranned|necked|snacked|devour|been_at|was_at|rummaged|dug_up|his_head_in|
-      his_nose_in|on_his_breath,
+export const EXPOSURE = `${ATE}|chewed|licked|nibbled|stole|stolen|nicked|pinched|snatched|
+    grabbed|raided|swiped|snuck|sneaked|tasted|sipped|slurped|mouthed|snagged|bit_into|
+    bitten_into|helped_himself|gave|given|fed|shared|exposed|swam|swum|accidentally|by_accident|
+    by_mistake|in_his_mouth|ripped|tore|torn|shredded|finished|scranned|necked|snacked|devour|
+    been_at|was_at|rummaged|dug_up|his_head_in|his_nose_in|on_his_breath,
   got|gotten|broke|been|was|went into|hold|ahold|in_to|at, got|gotten_in to|some|one|#|my|our,
   he_got, dog_got, puppy_got, been_in_the, got_in_the, got_in_my,
   is|was|been|found|caught|saw|seen|keep|kept|started eating|chewing|licking|drinking|munching|
     nibbling,
-  chewing|eating|licking something, dog|puppy|he eating|chewing|licking|drinking|munching|eats|
-    drinks|licks|chews,
-  had|took|taken some|one|#|half|few|couple|bit|piece|bite|mouthful|nibble|chunk|slice|square|taste|
-    lick|sip|lot|load|whole|about|bunch|handful|my,
+  chewing|eating|licking something,
+  dog|puppy|he eating|chewing|licking|drinking|munching|eats|drinks|licks|chews,
+  had|took|taken some|one|#|half|few|couple|bit|piece|bite|mouthful|nibble|chunk|slice|square|
+    taste|lick|sip|lot|load|whole|about|bunch|handful|my,
   he|dog|puppy had|took|found, already, empty|missing|is_gone|are_gone|has_gone|all_gone|wrapper`;
 
 /** Ways of asking whether something is safe. */
-export const ASKING = `
-  can|could|may|should|shall|do|able|allowed|ok .. eat|have|give|feed|drink|take|use|chew|share|try|
-    put|get|lick,
+export const ASKING = `can|could|may|should|shall|do|able|allowed|ok .. eat|have|give|feed|drink|
+    take|use|chew|share|try|put|get|lick,
   safe|unsafe|toxic|poisonous|dangerous|harmful|allowed|deadly|harm|avoid|myth|risk|risky|
-    worry_about, is|are .. a_problem,
-  bad|good|ok|fine|healthy for|to|if, is|are|be .. ok|bad|fine, would .. hurt|harm|ok,
-    hurt|kill|poison dogs|puppies,
-  how much|many, what dose|dosage|happen, why, is_it_true, keep .. away|safe|off`;
+    worry_about,
+  is|are .. a_problem, bad|good|ok|fine|healthy for|to|if, is|are|be .. ok|bad|fine,
+  would .. hurt|harm|ok, hurt|kill|poison dogs|puppies, how much|many, what dose|dosage|happen,
+  why, is_it_true, keep .. away|safe|off`;

@@ -4,8 +4,8 @@ export const PAUSE = ',';
 /** Stands in the word list for the end of a sentence. */
 export const STOP = '.';
 
-/** Stands in the word list for any number. */
-export const NUMBER = '#';
+// Stands in the word list for any number.
+const NUMBER = '#';
 
 /** The words of `text`, which white space separates, as a set. */
 export const wordSet = (text) => new Set(text.trim().split(/\s+/));

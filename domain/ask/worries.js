@@ -14,8 +14,8 @@ export const WORRIES = [
   {
     points: 2,
     cues: `${LISTLESS}|dazed|glazed|glassy|vacant|staring_at_nothing|staring_into|spaced_out|
-      rag_doll|ragdoll|jelly, not respond|responding|react,
-      not know|recognise|recognize me|us|who|where`,
+        rag_doll|ragdoll|jelly,
+      not respond|responding|react, not know|recognise|recognize me|us|who|where`,
   },
   { points: 2, cues: 'wobbly|wobble|stumble|sway|unsteady|confused|balance|falling|pupils' },
   {
@@ -29,8 +29,8 @@ export const WORRIES = [
   { points: 2, cues: 'swollen|swell|puffy|bloated' },
   {
     points: 2,
-    cues: `yelp|scream|groan|moan|squeal|cry_out|crying_in|hunched|praying_position|agony, in pain,
-      ${BELLY} ~ hurt|painful|tender|sore`,
+    cues: `yelp|scream|groan|moan|squeal|cry_out|crying_in|hunched|praying_position|agony,
+      in pain, ${BELLY} ~ hurt|painful|tender|sore`,
   },
   {
     points: 2,
@@ -67,10 +67,10 @@ export const WORRIES = [
 ];
 
 /** Everyday causes of the same troubles. */
-export const EVERYDAY_CAUSES = `firework|thunder|thunderstorm|storm|groomer|alone|at_the_vet|asleep|
-  his_sleep|
-  dream|in_the_car|car_ride|car_sick|carsick|car_journey|travel|excited|nervous,
-    shake|shaking head`;
+export const EVERYDAY_CAUSES = `firework|thunder|thunderstorm|storm|groomer|alone|at_the_vet|
+    asleep|his_sleep|dream|in_the_car|car_ride|car_sick|carsick|car_journey|travel|excited|
+    nervous,
+  shake|shaking head`;
 
 /** First aid where nothing more is known. */
 export const WORRY_ADVICE =

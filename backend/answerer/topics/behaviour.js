@@ -1,53 +1,54 @@
 import { PEE, POO } from '../../../domain/ask/synonyms.js';
 
-const AFRAID = `scared|afraid|frightened|terrified|fear|fearful|nervous|anxious|anxiety|panic|hate|
-  freak|
-  petrified|stress|spooked|shake|tremble|hide`;
+const AFRAID = `scared|afraid|frightened|terrified|fear|fearful|nervous|anxious|anxiety|panic|
+  hate|freak|petrified|stress|spooked|shake|tremble|hide`;
 const LEAVING = `alone|i_leave|we_leave|left|i_go_out|we_go_out|pop_out|nip_out|we_are_gone|
-  when_out|i_go_to|leave_his|i_am_out|i_am_gone|i_am_away|we_are_out|at_work|
-  on_his_own|by_himself|go_to_work|leave_the|not_home`;
+  when_out|i_go_to|leave_his|i_am_out|i_am_gone|i_am_away|we_are_out|at_work|on_his_own|
+  by_himself|go_to_work|leave_the|not_home`;
 
 /** Topics on behaviour. The ladder's own lessons are in lessons.js. */
 export const behaviourTopics = [
   {
     title: 'Training',
     cues: `stubborn|disobedient|obedience|clicker|trainer|behaviourist|behaviorist|puppy_class,
-      not listen|obey, start|begin|how_long|how_often|tips|too_old|too_late .. train|training|
-      session,
+      not listen|obey,
+      start|begin|how_long|how_often|tips|too_old|too_late .. train|training|session,
       not .. motivated|interested_in_treats, old_dog .. trick|learn,
-        teach .. paw|shake|roll_over|spin|fetch|trick|high_five`,
+      teach .. paw|shake|roll_over|spin|fetch|trick|high_five`,
     loose: 'train|teach|trick|learn|behave|naughty|ignore',
     text: 'Dogs of any age repeat what pays. Train for three to five minutes, once or twice a day, somewhere quiet. Guide the move with a treat, say “yes” the instant it happens, reward, and only then add the word. If your dog fails twice, make it easier or pay better. For more help, choose a qualified, reward-based trainer.',
   },
   {
     title: 'Punishment',
     cues: `punish|smack|spank|scold|discipline|alpha|dominance|dominant|pack_leader|tell_his_off|
-      telling_his_off, shock|prong|choke|e|bark|citronella collar|chain, rub .. nose,
-      shout|yell at_his|at_my_dog, hit his|my_dog, spray bottle`,
+        telling_his_off,
+      shock|prong|choke|e|bark|citronella collar|chain, rub .. nose, shout|yell at_his|at_my_dog,
+      hit his|my_dog, spray bottle`,
     text: 'Don’t punish, and don’t use shock, prong or choke collars. They add fear and can lead to biting, without teaching what you do want. Prevent the mistake with a gate or a leash, and reward the behaviour that you would like instead.',
     weight: 1.2,
   },
   {
     title: 'Barking',
     cues: `bark|yap|yappy|noisy|howl|woof|doorbell|postman|mailman|shut_up, bark at,
-      neighbour|neighbor .. complain, bark .. door|doorbell|postman|mailman|window|everything|
-      neighbour|neighbor|night|garden|yard|delivery`,
+      neighbour|neighbor .. complain,
+      bark .. door|doorbell|postman|mailman|window|everything|neighbour|neighbor|night|garden|
+        yard|delivery`,
     text: 'Work out what the barking is for: alarm, boredom, attention or worry. Remove the trigger where you can, for example with film on a window, and reward your dog for quiet the moment they notice it. Give more sniffing and chewing to do. Shouting sounds like joining in, and anti-bark collars add fear.',
   },
   {
     title: 'Distress when left',
     cues: `separation|seperation|clingy|velcro,
       bark|howl|cry|whine|destroy|chew|wreck|trash|scratch|noise|${AFRAID}|distress|upset|mental|
-      crazy|nuts & ${LEAVING}, follow me|us .. everywhere|around|room|toilet|bathroom,
-      teach|train|used_to .. alone|left`,
+        crazy|nuts & ${LEAVING},
+      follow me|us .. everywhere|around|room|toilet|bathroom, teach|train|used_to .. alone|left`,
     text: 'Barking, howling or wrecking things when left alone is usually distress, not naughtiness. Film your dog to see when it starts. Practise absences shorter than that, from a few seconds, with a food toy, and build up slowly. Arrange company meanwhile, and never scold afterwards. For real separation anxiety, ask your vet for a behaviourist.',
     weight: 1.3,
   },
   {
     title: 'Chewing',
-    cues: `destructive|gnaw|shred, chew|destroy|eat|wreck|rip|ruin|bite .. furniture|shoe|sofa|
-      couch|skirting|baseboard|table|chair|cushion|pillow|slipper|carpet|rug|wall|remote|everything|
-      bed|stuff|things|cable`,
+    cues: `destructive|gnaw|shred,
+      chew|destroy|eat|wreck|rip|ruin|bite .. furniture|shoe|sofa|couch|skirting|baseboard|table|
+        chair|cushion|pillow|slipper|carpet|rug|wall|remote|everything|bed|stuff|things|cable`,
     loose: 'chew|destroy',
     text: 'Chewing is a need, so give it somewhere to go. Put shoes and cables out of reach, offer a few safe chews in rotation, and swap calmly when your dog picks the wrong thing. More walking and food puzzles help a bored chewer.',
     puppy:
@@ -69,21 +70,23 @@ export const behaviourTopics = [
     title: 'Guarding',
     cues: `guard|possessive|protective, steal|share .. toys,
       growl|snap|aggressive|snarl|get_funny|go_near|grumpy|stiffen|take_away & bowl|food|bone|toy|
-      chew|eating|treat`,
+        chew|eating|treat`,
     text: 'A dog who guards food or toys is afraid of losing them. Let your dog eat in peace, and never take things by force: swap for something better. Walk past at a distance and toss a treat, so that your approach is good news. Keep children away, and get a behaviourist’s help if there has been a snap.',
     weight: 1.2,
   },
   {
     title: 'Reacting to dogs and people',
-    cues: `reactive|reactivity|lunge, bark|growl|aggressive|snap|mad|crazy|nuts|mental|
-      ${AFRAID} .. other_dog|another_dog|dogs_on|see_a_dog|every_dog, not like .. other_dog`,
+    cues: `reactive|reactivity|lunge,
+      bark|growl|aggressive|snap|mad|crazy|nuts|mental|${AFRAID} .. other_dog|another_dog|dogs_on|
+        see_a_dog|every_dog,
+      not like .. other_dog`,
     text: 'Barking and lunging at other dogs or people usually comes from fear or frustration. Keep far enough away that your dog can still eat, and give a treat each time they notice one. Close the gap over weeks, turn away before it boils over, and don’t jerk the leash. A reward-based behaviourist speeds this up.',
     weight: 1.2,
   },
   {
     title: 'Chasing',
-    cues: `prey_drive|herding, chase .. squirrel|bike|car|jogger|runner|bird|rabbit|sheep|deer|
-      cyclist|livestock`,
+    cues: `prey_drive|herding,
+      chase .. squirrel|bike|car|jogger|runner|bird|rabbit|sheep|deer|cyclist|livestock`,
     loose: 'chase|squirrel|sheep|livestock|jogger',
     text: 'Chasing is its own reward, so prevent it with a leash or a long line near roads, wildlife and livestock. From a distance, reward your dog for looking back at you, and give the urge an outlet with tug and fetch.',
   },
@@ -97,7 +100,8 @@ export const behaviourTopics = [
   {
     title: 'Fear and anxiety',
     cues: `timid|shy|skittish|cower|anxious|anxiety|nervous|fearful|scared|afraid|frightened|
-      terrified|confidence, ${AFRAID} .. stranger|men|people|visitor|everything,
+        terrified|confidence,
+      ${AFRAID} .. stranger|men|people|visitor|everything,
       not like|trust .. boyfriend|girlfriend|husband|partner|men|stranger|people|visitor`,
     loose: 'stress|hide',
     text: 'Let a frightened dog choose the distance, and never force a meeting. Pair a mild version of the scary thing with treats, and stop if your dog won’t eat. A steady routine and a safe hiding place help. Fear that is new or growing deserves a vet check.',
@@ -132,7 +136,8 @@ export const behaviourTopics = [
   {
     title: 'Boredom and energy',
     cues: `bored|boredom|hyper|hyperactive|zoomies|enrichment|stimulation|stimulate|entertain|
-      occupied|puzzle|overexcited|excitable|kong, tire|wear his|out, keep .. busy,
+        occupied|puzzle|overexcited|excitable|kong,
+      tire|wear his|out, keep .. busy,
       go|goes|get mental|mad|crazy|wild|nuts|bonkers|berserk & evening|night|house|round|around,
       witching, tug_of_war, calm down, much|lot|loads|endless energy,
       indoor|rainy|brain|good|fun game|activity, what|which|best|good|safe .. toy`,
@@ -148,8 +153,9 @@ export const behaviourTopics = [
   },
   {
     title: 'Begging and stealing',
-    cues: `beg|counter_surf|thief, steal|stealing|pinch|nick|raid .. food|counter|table|worktop|bin|
-      trash|sock|things|stuff, jump|get|go|been .. counter|worktop|table|bin|trash|garbage`,
+    cues: `beg|counter_surf|thief,
+      steal|stealing|pinch|nick|raid .. food|counter|table|worktop|bin|trash|sock|things|stuff,
+      jump|get|go|been .. counter|worktop|table|bin|trash|garbage`,
     text: 'Begging and stealing last as long as they sometimes work. Clear the counters, shut the bin away and feed nothing from the table. At mealtimes, give your dog a food toy on a mat, and reward them for staying there. Swap for stolen things instead of chasing.',
   },
   {
@@ -174,8 +180,9 @@ export const behaviourTopics = [
   {
     title: 'Refusing to walk',
     cues: `not|refuse|hate .. move_on_walks|want_to_walk|go_for_a_walk|go_on_walks|go_outside|
-      go_out, not|refuse walk, sit|lie|lay|stop|freeze|plant .. on_walks|middle_of|mid_walk|halfway|
-      not_budge`,
+        go_out,
+      not|refuse walk,
+      sit|lie|lay|stop|freeze|plant .. on_walks|middle_of|mid_walk|halfway|not_budge`,
     text: 'A dog who stops on walks may be sore, hot, tired or worried. Don’t drag. Check the paws and the harness, try a quieter route, and reward every few steps. If it is new, have your vet look for pain.',
   },
   {

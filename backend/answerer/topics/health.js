@@ -27,44 +27,47 @@ export const healthTopics = [
   },
   {
     title: 'Not eating',
-    cues: `appetite|fussy|picky, not|refuse|stopped|barely|hardly eat|eaten|touch_his_food|hungry|
-      finish, off food|dinner|kibble, not|refuse|leave|skip|ignore|nose_up .. food|dinner|breakfast|
-      kibble|meal`,
+    cues: `appetite|fussy|picky,
+      not|refuse|stopped|barely|hardly eat|eaten|touch_his_food|hungry|finish,
+      off food|dinner|kibble,
+      not|refuse|leave|skip|ignore|nose_up .. food|dinner|breakfast|kibble|meal`,
     text: 'One missed meal in a bright dog is seldom a worry. Put food down for fifteen minutes at set times, cut the treats, and try warming it. See a vet if your dog has not eaten for a day, and sooner if they are also sick, quiet or in pain.',
     puppy: 'A puppy who misses two meals should see a vet that day.',
   },
   {
     title: 'Thirst and peeing more',
     cues: `thirsty|thirst|dehydrated|dehydration|incontinent|incontinence|uti|cystitis|diabetes|
-      diabetic|kidney, drink .. lot|loads|more|much|tons|constantly|enough|excessive,
-      how_much .. water|drink,
+        diabetic|kidney,
+      drink .. lot|loads|more|much|tons|constantly|enough|excessive, how_much .. water|drink,
       ${PEE} .. lot|loads|more|often|constantly|frequently|sleep, leak|dribble .. ${PEE},
-        urine|bladder|urinary infection, not drink`,
+      urine|bladder|urinary infection, not drink`,
     loose: 'water|drink',
     text: 'Leave fresh water out at all times. Dogs drink more in heat, after exercise and on dry food. Drinking or peeing much more than usual, or leaking, can point to an infection, diabetes or kidney trouble, so see a vet within a few days and take a urine sample. Straining with nothing coming out needs a vet straight away.',
   },
   {
     title: 'Low energy',
     cues: `lethargic|lethargy|listless|sluggish|unwell|poorly|fever|mopey|under_the_weather|
-      off_colour|off_color, not himself|right|well, no|low|less energy,
-      more|very|really|so|always|seem tired|quiet, is|seem|look ill|sick, shiver|tremble|shaking,
-      in pain, dry|warm nose, take|normal .. temperature`,
+        off_colour|off_color,
+      not himself|right|well, no|low|less energy, more|very|really|so|always|seem tired|quiet,
+      is|seem|look ill|sick, shiver|tremble|shaking, in pain, dry|warm nose,
+      take|normal .. temperature`,
     loose: 'tired|pain|ill|sick|sore|hurt',
     text: 'Dogs hide pain and illness, so trust your sense that something is off. Tiredness or shivering after a big day, a fright or the cold should pass with rest and warmth. See a vet if it lasts a day, or comes with poor appetite, whimpering or fever. Pale gums, weakness or laboured breathing need one straight away.',
   },
   {
     title: 'Itching and skin',
     cues: `itch|itchy|scratch|rash|hot_spot|hotspot|dandruff|flaky|scab|bald|mange|dermatitis|
-      eczema|allergy|hay_fever|skin, lick|chew|bite|nibble .. paw|feet|foot|himself|his_leg|
-      his_tail, lose|losing|loss .. fur|hair & patch|bald|clump,
-      red .. ${BELLY}|patch|spots|armpit`,
+        eczema|allergy|hay_fever|skin,
+      lick|chew|bite|nibble .. paw|feet|foot|himself|his_leg|his_tail,
+      lose|losing|loss .. fur|hair & patch|bald|clump, red .. ${BELLY}|patch|spots|armpit`,
     breedNotes: [NOTES.skin, NOTES.bareSkin],
     text: 'Itching and paw licking most often come from fleas, an allergy or a skin infection. Check that flea treatment is up to date, rinse paws after walks, and use no human creams. See a vet if your dog’s skin is red, smelly, bald or broken, or if the itch lasts over a week.',
   },
   {
     title: 'Fleas and worms',
     cues: `flea|worm|wormer|deworm|dewormer|heartworm|lungworm|tapeworm|roundworm|parasite|mite|
-      lice|giardia, flea|worm|worming|tick .. treatment|tablet|due|pill|prevention|med|medicine,
+        lice|giardia,
+      flea|worm|worming|tick .. treatment|tablet|due|pill|prevention|med|medicine,
       rice|spaghetti .. poo|poop|bum|stool, black specks|dots|bits|dirt`,
     facts: [anyMedicationFacts],
     text: 'Most flea treatments are monthly, and most adult dogs are wormed at least every three months. Your vet will match the product to your dog’s weight and your area, including heartworm or lungworm cover. For fleas, treat every pet, wash bedding hot and vacuum well. Never use a dog product on a cat.',
@@ -79,8 +82,8 @@ export const healthTopics = [
   },
   {
     title: 'Ears',
-    cues: `ear|earwax, shake|shaking head, ear ~ scratch|smell|smelly|itchy|red|clean|infection|
-      stink|gunk|dirty|wax`,
+    cues: `ear|earwax, shake|shaking head,
+      ear ~ scratch|smell|smelly|itchy|red|clean|infection|stink|gunk|dirty|wax`,
     breedNotes: [NOTES.ears],
     text: 'Healthy ears are pale pink and don’t smell. Wipe only what you can see, with a dog ear cleaner and never a cotton bud, and dry them after swimming. Head shaking, scratching, redness or a smell suggests an infection or a grass seed, so see a vet within a day or two.',
     weight: 1.1,
@@ -110,10 +113,11 @@ export const healthTopics = [
   {
     title: 'Limping and stiffness',
     cues: `limp|lame|lameness|hobble|stiff|stiffness|arthritis|arthritic|joint|hip|dysplasia|
-      cruciate|sprain|muscle|kneecap|ivdd, hold .. leg|paw .. up, hold_up .. leg|paw,
-      favour|favor|hurt|sore .. leg|back,
+        cruciate|sprain|muscle|kneecap|ivdd,
+      hold .. leg|paw .. up, hold_up .. leg|paw, favour|favor|hurt|sore .. leg|back,
       struggle|trouble|slow|cannot|not|reluctant .. stair|getting_up|jump_on|jump_up|jump_into|
-        get_up_on, not .. weight_on, hop|skip .. leg`,
+        get_up_on,
+      not .. weight_on, hop|skip .. leg`,
     loose: 'leg|stair',
     breedNotes: [NOTES.hips, NOTES.hipsAndElbows, NOTES.kneecaps, NOTES.discs],
     text: 'For a mild limp, check the paw for thorns or cuts, then rest your dog, with short leash walks only. See a vet if it lasts over two days, or the same day if the leg takes no weight. Stiffness after rest is often arthritis, which a vet can ease; a lean body, rugs and ramps help. Never give human painkillers.',
@@ -141,8 +145,9 @@ export const healthTopics = [
   },
   {
     title: 'Coughs and sneezes',
-    cues: `cough|sneeze|honk|hack|runny_nose|snot|snotty|wheeze|gag|hiccup|snort|snore|kennel_cough|
-      brachycephalic|boas|flat_faced, breathing problem|issue|difficulty, catch|have|got a_cold`,
+    cues: `cough|sneeze|honk|hack|runny_nose|snot|snotty|wheeze|gag|hiccup|snort|snore|
+        kennel_cough|brachycephalic|boas|flat_faced,
+      breathing problem|issue|difficulty, catch|have|got a_cold`,
     breedNotes: [NOTES.flatFace, NOTES.windpipe, NOTES.heartValve],
     text: 'Hiccups, the odd sneeze and short snorting “reverse sneezes” are usually harmless. A hacking cough is often kennel cough: keep your dog away from others, use a harness and phone your vet. Have loud snoring or a cough that lasts a week checked. Fast or laboured breathing needs a vet straight away.',
     weight: 1.1,
@@ -187,7 +192,8 @@ export const healthTopics = [
   {
     title: 'Giving a tablet',
     cues: `hide|spit|spat|refuse|not_take|get_his_to_take|to_take|to_swallow|crush .. pill|tablet|
-      med|medicine|medication, how .. give .. pill|tablet`,
+        med|medicine|medication,
+      how .. give .. pill|tablet`,
     text: 'Hide the tablet in a small soft treat, and give it between two plain ones, quickly. Ask your vet before crushing it or giving it with food, and whether it comes as a liquid or a chew.',
     weight: 1.2,
   },
@@ -201,8 +207,9 @@ export const healthTopics = [
   },
   {
     title: 'Saying goodbye',
-    cues: `euthanasia|euthanise|euthanize|quality_of_life|say_goodbye|grieve|grief|passed_away|died|
-      end_of_life, put .. to_sleep, put_his_down|put_the_dog_down|put_my_dog_down|be_put_down`,
+    cues: `euthanasia|euthanise|euthanize|quality_of_life|say_goodbye|grieve|grief|passed_away|
+        died|end_of_life,
+      put .. to_sleep, put_his_down|put_the_dog_down|put_my_dog_down|be_put_down`,
     text: 'I’m sorry that you are facing this. If you are weighing the decision, a diary of good and bad days helps: eating, moving, comfort and interest in you. Your vet will talk it through honestly, with no pressure. Grief for a dog is real, for people and other pets, and pet bereavement helplines are there for it.',
     weight: 1.3,
   },

@@ -26,9 +26,9 @@ export const livingTopics = [
   {
     title: 'Choosing and changing food',
     cues: `grain_free|raw|vegan|vegetarian|homemade|home_cooked|nutrition|supplement|probiotic|
-      glucosamine|fish_oil, best|which|good|right|what|wet|dry .. food|kibble|diet|brand,
-      what .. feed, adult|puppy|senior food|kibble,
-      switch|change|transition|move|swap .. food|kibble|diet`,
+        glucosamine|fish_oil,
+      best|which|good|right|what|wet|dry .. food|kibble|diet|brand, what .. feed,
+      adult|puppy|senior food|kibble, switch|change|transition|move|swap .. food|kibble|diet`,
     loose: 'food|diet|kibble|vitamin',
     text: 'Any complete food for your dog’s life stage will do, wet or dry, and it needs no supplements. Change foods over a week, mixing in more of the new one each day. Adult food starts at about a year, later for large breeds. Raw, home-cooked and grain-free diets carry risks, so plan them with your vet.',
   },
@@ -82,8 +82,9 @@ export const livingTopics = [
   },
   {
     title: 'Allergies in people',
-    cues: `hypoallergenic, i|wife|husband|partner|son|daughter|boyfriend|girlfriend|who .. allergic|
-      asthma, allergic to_dogs, people|someone .. allergy`,
+    cues: `hypoallergenic,
+      i|wife|husband|partner|son|daughter|boyfriend|girlfriend|who .. allergic|asthma,
+      allergic to_dogs, people|someone .. allergy`,
     facts: [breed.shedding],
     text: 'No dog is free of allergens, which come from skin and saliva, though a low-shedding coat spreads fewer. Spend time with the very dog before you commit, keep bedrooms dog-free, and talk to a doctor.',
     weight: 1.2,
@@ -125,8 +126,9 @@ export const livingTopics = [
   {
     title: 'Travel',
     cues: `travel|carsick|car_sick|motion_sickness|road_trip|journey|flight|plane|airline|abroad|
-      passport|camping|fly_with, car ~ sick|vomit|throw_up|drool|ride|hate|scared|anxious|whine|
-      trip|safe|secure|puke|cry|used_to|nervous|get_in`,
+        passport|camping|fly_with,
+      car ~ sick|vomit|throw_up|drool|ride|hate|scared|anxious|whine|trip|safe|secure|puke|cry|
+        used_to|nervous|get_in`,
     loose: 'in|into car, drive|trip|fly',
     text: 'In the car, use a secured crate or a crash-tested harness, and stop every two hours. For sickness or nerves, travel before meals and build up from very short, happy trips; your vet can help too. For flights or going abroad, check the microchip, rabies and airline rules months ahead.',
     weight: 1.3,
@@ -169,8 +171,9 @@ export const livingTopics = [
   },
   {
     title: 'A new dog at home',
-    cues: `bring|brought|pick_up|collect .. home|puppy & new|first|next_week|tomorrow|soon|weekend|
-      saturday|need, puppy_proof|checklist|settle_in|settling_in, first day|week|few_days,
+    cues: `bring|brought|pick_up|collect .. home|puppy & new|first|next_week|tomorrow|soon|
+        weekend|saturday|need,
+      puppy_proof|checklist|settle_in|settling_in, first day|week|few_days,
       what do|should|will i|we buy|need|get & puppy|new_dog, prepare|ready for .. puppy|dog`,
     loose: 'new puppy|dog|rescue, adopted|rescued|rescue, just_got, getting a_puppy|a_dog',
     text: 'Have a bed, bowls, their usual food, a harness, leash, ID tag, chews and a gate ready, and put cables and medicines out of reach. Keep the first week quiet and regular, and let your dog come to you. Register with a vet. A rescue dog can take three months to feel at home.',
@@ -178,8 +181,9 @@ export const livingTopics = [
   {
     title: 'A puppy’s first outings',
     cues: `when|before|how_soon|what_age|can .. puppy|he|his .. outside|go_out|first_walk|
-      meet_other|the_park|for_walks|for_a_walk & puppy|week|vaccination|jab|shot|vaccine|
-      vaccinated, unvaccinated`,
+        meet_other|the_park|for_walks|for_a_walk & puppy|week|vaccination|jab|shot|vaccine|
+        vaccinated,
+      unvaccinated`,
     text: 'Most puppies can walk in public a week or two after their last puppy vaccination; your vet will give you the date. Until then, use your own yard, carry your puppy out to see the world, and meet only healthy, vaccinated dogs.',
     weight: 1.4,
   },

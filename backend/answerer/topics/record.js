@@ -30,7 +30,7 @@ export const recordTopics = [
   {
     title: 'After a vaccination',
     cues: `after|since|following .. ${JAB} & sleepy|tired|quiet|sore|lump|off|normal|sleep|
-      lethargic|grumpy|bump,
+        lethargic|grumpy|bump,
       side_effect|reaction ~ ${JAB}, had|got .. ${JAB} & sleepy|tired|quiet|sore|lump|sleep|bump`,
     text: 'A quiet day, a smaller appetite or a tender spot is common after a vaccination, and passes in a day or two. Ask your vet if it lasts longer, or if a lump is still there after three weeks. A swollen face, hives or vomiting needs a vet straight away.',
     weight: 1.5,
@@ -41,7 +41,7 @@ export const recordTopics = [
     cues: `last|next|previous|recent|upcoming .. vet|appointment|appt|checkup|check_up,
       checkup|check_up|appointment|appt,
       vet ~ visit|how_often|how_long_since|when_did|when_was|when_is|due|booked|last,
-        health check|mot, annual exam`,
+      health check|mot, annual exam`,
     loose: 'vet|veterinarian',
     facts: [record.vetVisitFacts],
     text: 'A healthy adult dog should see a vet once a year, and sooner for any change in appetite, thirst, weight or behaviour.',
@@ -62,16 +62,15 @@ export const recordTopics = [
   {
     title: 'Doses',
     cues: `dose|dosage|dosing|mg|milligram|ml & how_much|how_many|what_dose|right|correct|safe|
-      increase|double|should|can|what_is|dosage|per,
+        increase|double|should|can|what_is|dosage|per,
       how much|many .. ${MEDICINE}|painkiller|wormer|antibiotic|insulin|supplement|steroid|drops,
       benadryl|piriton|piriteze|antihistamine|zyrtec|claritin|cetirizine|diphenhydramine|imodium|
-        pepto|melatonin|cbd|
-        painkiller|pain_killer|pain_relief|sedative|dramamine|laxative|peroxide|gaviscon|omeprazole|
-          pepcid,
+        pepto|melatonin|cbd|painkiller|pain_killer|pain_relief|sedative|dramamine|laxative|
+        peroxide|gaviscon|omeprazole|pepcid,
       gabapentin|metacam|meloxicam|loxicom|rimadyl|carprofen|trazodone|prednisone|prednisolone|
         apoquel|tramadol|amoxicillin & how_much|how_many|how_often|can_i|increase|more|extra,
       give .. for .. pain, human ${MEDICINE},
-        miss|forgot|forgotten|skip .. dose|${MEDICINE}|antibiotic`,
+      miss|forgot|forgotten|skip .. dose|${MEDICINE}|antibiotic`,
     text: 'I never give a dose, because the safe amount depends on the dog, the product and anything else they take. Follow the label from your vet, or phone the practice. Don’t give human medicines unless a vet says so, and don’t double up after a missed one.',
     weight: 1.6,
   },
@@ -87,11 +86,11 @@ export const recordTopics = [
   },
   {
     title: 'Weight',
-    cues: `weight|weigh|overweight|underweight|obese|chubby|chunky|chonky|skinny|podgy|pudgy|tubby|
-      porky|heavier|lighter|slim,
+    cues: `weight|weigh|overweight|underweight|obese|chubby|chunky|chonky|skinny|podgy|pudgy|
+        tubby|porky|heavier|lighter|slim,
       too|getting|got|is|he|look|bit fat|thin|heavy, how heavy,
-        gain|lose|lost|put_on|putting_on .. weight|kg|kilo|pound|lb, see|feel .. ribs|spine,
-        on_a_diet, # kg|kgs|kilo|lb|lbs|pound .. ok|normal|healthy|right|good|much|heavy,
+      gain|lose|lost|put_on|putting_on .. weight|kg|kilo|pound|lb, see|feel .. ribs|spine,
+      on_a_diet, # kg|kgs|kilo|lb|lbs|pound .. ok|normal|healthy|right|good|much|heavy,
       ideal|healthy|right size`,
     loose: 'gain|kg|kilo|lb|fat|thin|heavy|size',
     facts: [record.weightFacts, breed.typicalWeight],
@@ -103,10 +102,10 @@ export const recordTopics = [
     title: 'Spending',
     cues: `spent|priciest|expense|spending|expenditure|outgoings|paid|forked_out|shelled_out,
       how_much|what .. spend, money .. go|gone|went, how_much .. gone_on|went_on,
-      cost me|us .. so_far|this|last, spent|spend|paid|spending on .. food|vet|grooming|insurance|
-        training|toys|gear|boarding,
+      cost me|us .. so_far|this|last,
+      spent|spend|paid|spending on .. food|vet|grooming|insurance|training|toys|gear|boarding,
       over|under|within|on|my|our budget, how_much .. i|we spent|paid|spend,
-        bills ~ this_year|last_year|total|so_far|how_much|add_up`,
+      bills ~ this_year|last_year|total|so_far|how_much|add_up`,
     facts: [record.spendingFacts, breed.budgetOffer],
     text: 'Food, insurance and parasite treatment are the steady costs, and vet bills the uneven ones.',
     needsDog: true,
@@ -132,9 +131,8 @@ export const recordTopics = [
   {
     title: 'The next skill',
     cues: `next ~ skill|teach|trick|command|learn|train|work_on|lesson|cue, ladder|mastered,
-      what|which .. skill|command|trick,
-      what .. teach|work_on|practise|practice|learnt|learned, training progress|going|coming,
-        how far|well .. training, teach|train .. first`,
+      what|which .. skill|command|trick, what .. teach|work_on|practise|practice|learnt|learned,
+      training progress|going|coming, how far|well .. training, teach|train .. first`,
     facts: [record.ladderFacts, nextLesson],
     text: 'Each skill’s full lesson is in My Dogs, on the dog’s Training tab.',
   },
@@ -149,10 +147,11 @@ export const recordTopics = [
   },
   {
     title: 'Walking and exercise',
-    cues: `exercise, keep|get|stay fit, how_much|how_long|how_far|how_often|how_many|enough|
-      too_much|too_far|too_long|minute|mile|km .. walk|walkies,
+    cues: `exercise, keep|get|stay fit,
+      how_much|how_long|how_far|how_often|how_many|enough|too_much|too_far|too_long|minute|mile|
+        km .. walk|walkies,
       walk .. enough|a_day|per_day|daily|each_day|every_day|too_much|too_far, skip|miss .. walk,
-        jog|running_with|run_with|hike|cycling|canicross`,
+      jog|running_with|run_with|hike|cycling|canicross`,
     loose: 'walk|walkies|run|active',
     facts: [breed.walkingNeed, breed.walkingOffer],
     text: 'Adult dogs need from half an hour to two hours of exercise a day, by breed. Split it over two or more walks with time to sniff. Build distance slowly, and do less if your dog lags or is stiff afterwards.',
@@ -163,10 +162,11 @@ export const recordTopics = [
   {
     title: 'Time alone',
     cues: `how_long|how_many_hours|hour|all_day|ok|cruel|fair .. alone|on_his_own|by_himself|
-      leave_his|be_left, leave|left|alone|out_for|being_out|am_out|away_for|gone_for|work .. hour|
-      hr|all_day|overnight,
+        leave_his|be_left,
+      leave|left|alone|out_for|being_out|am_out|away_for|gone_for|work .. hour|hr|all_day|
+        overnight,
       out|work|away|gone .. # to|til|till|until #,
-        full_time|back_to_work|back_to_the_office|at_work|long_hours|long_shifts|i_work|we_work|
+      full_time|back_to_work|back_to_the_office|at_work|long_hours|long_shifts|i_work|we_work|
         both_work|home_alone`,
     loose: 'alone|on_his_own|by_himself|office|job|shift|work',
     facts: [breed.aloneOffer],
@@ -175,10 +175,10 @@ export const recordTopics = [
   },
   {
     title: 'Choosing a breed',
-    cues: `what|which|best|good|right|recommend|suggest|top|ideal .. breed|kind_of_dog|type_of_dog|
-      sort_of_dog|match, what|which dog should|would|is|for,
-      best|easiest dog|dogs for, breed|dog .. suit, first_time owner|dog, first_dog, beginner,
-        male|boy or female|girl`,
+    cues: `what|which|best|good|right|recommend|suggest|top|ideal .. breed|kind_of_dog|
+        type_of_dog|sort_of_dog|match,
+      what|which dog should|would|is|for, best|easiest dog|dogs for, breed|dog .. suit,
+      first_time owner|dog, first_dog, beginner, male|boy or female|girl`,
     facts: [breed.bestMatches],
     text: 'Choose for the week that you really have: walking time, hours away, space, household and budget. The Matches tab scores every breed on those, with the reason for each score.',
   },
