@@ -2,7 +2,7 @@
 export const LIMITS = {
   dogs: 25,
   entries: 30_000,
-  reminders: 500,
+  reminders: 5000,
   lifeChanges: 30,
   nameLength: 40,
   noteLength: 2000,

@@ -1,10 +1,11 @@
 /** Whether a reminder's time has come and it is not done. */
 export const isOverdue = (reminder, now) => !reminder.done && reminder.dueAt <= now;
 
-const soonestFirst = (a, b) => (a.dueAt < b.dueAt ? -1 : a.dueAt > b.dueAt ? 1 : 0);
+/** Orders reminders by their due time. */
+export const byDueTime = (a, b) => (a.dueAt < b.dueAt ? -1 : a.dueAt > b.dueAt ? 1 : 0);
 
 /** Reminders as they are listed: overdue, then upcoming, each by its time; then done, latest first. */
 export function orderReminders(reminders) {
-  const sorted = [...reminders].sort(soonestFirst);
+  const sorted = [...reminders].sort(byDueTime);
   return [...sorted.filter(({ done }) => !done), ...sorted.filter(({ done }) => done).reverse()];
 }

@@ -1,4 +1,5 @@
 import { dayNumber } from '../calendar/days.js';
+import { byDueTime, isOverdue } from './agenda.js';
 import { intendedDate, occurrence, occurrencesPassed } from './recurrence.js';
 import { dayOf, timeOf } from './wallClock.js';
 
@@ -39,7 +40,6 @@ function canRepeat(reminder, at, repeat, now) {
 
 /** A reminder's alerts, soonest first. Those of a series that needs dated alerts never end. */
 function* alertsOf(reminder, now) {
-  if (reminder.done) return;
   if (reminder.repeat === 'none') {
     if (reminder.dueAt > now) yield alertFor(reminder, reminder.dueAt, 'none');
     return;
@@ -71,7 +71,14 @@ export function planAlerts(reminders, now) {
   const advance = (later) => ({ later, alert: later.next().value });
   const inOrder = (queues) => queues.filter(({ alert }) => alert).sort(soonestFirst);
 
-  let queues = inOrder(reminders.map((reminder) => advance(alertsOf(reminder, now))));
+  // A reminder that is not yet due first sounds at its due time, so only the soonest can get a place.
+  const upcoming = reminders.filter(({ done, dueAt }) => !done && dueAt > now).sort(byDueTime);
+  const candidates = [
+    ...reminders.filter((reminder) => isOverdue(reminder, now)),
+    ...upcoming.slice(0, MOST_ALERTS),
+  ];
+
+  let queues = inOrder(candidates.map((reminder) => advance(alertsOf(reminder, now))));
   queues = queues.slice(0, MOST_ALERTS);
   for (let taking = PLACES_FOR_NEXT_ALERTS; queues.length > 0; taking = 1) {
     const taken = queues.splice(0, taking);

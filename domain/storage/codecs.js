@@ -27,11 +27,20 @@ function keepValid(schema, records) {
 }
 
 /** Stores a list of records. One bad record does not cost the others. */
-export const listCodec = (schema) => ({
-  empty: [],
-  encode: (records) => v.parse(v.array(schema), records),
-  decode: (records) => keepValid(schema, Array.isArray(records) ? records : [null]),
-});
+export function listCodec(schema) {
+  // Records never change in place, so a save need check only the new ones.
+  const checked = new WeakSet();
+  return {
+    empty: [],
+    encode: (records) =>
+      records.map((record) => (checked.has(record) ? record : v.parse(schema, record))),
+    decode(records) {
+      const decoded = keepValid(schema, Array.isArray(records) ? records : [null]);
+      for (const record of decoded.value) checked.add(record);
+      return decoded;
+    },
+  };
+}
 
 /** Stores one dog's entries as rows under one line of field names, which halves their size. */
 export function tableCodec(schema, dogId) {

@@ -41,10 +41,10 @@ async function gather() {
 export const readOwnerData = () =>
   exclusively(async () => ({ data: await gather(), isWhole: listDamagedSlots().length === 0 }));
 
-/** Replaces all of the owner's data with `change(current)`, at once or not at all. */
+/** Replaces all of the owner's data with `change(current, damagedSlots)`, at once or not at all. */
 export const replaceOwnerData = (change) =>
   exclusively(async () => {
-    await swapOwnerSlots(splitOwnerData(change(await gather())));
+    await swapOwnerSlots(splitOwnerData(change(await gather(), listDamagedSlots())));
     await mirrorAgain();
   });
 

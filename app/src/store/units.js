@@ -35,6 +35,11 @@ export const keepUnits = (changes) =>
 
 /** Changes the currency, and converts every stored amount if `convert`. */
 export const changeCurrency = (currency, { convert }) =>
-  replaceOwnerData((data) =>
-    changeCurrencyOf({ ...data, units: settle(data.units, data.profile) }, currency, { convert }),
-  );
+  replaceOwnerData((data, damagedSlots) => {
+    // Entries are found through their dog, so those of an unreadable one would be left behind.
+    if (damagedSlots.includes('dogs')) {
+      throw new Error('Your list of dogs could not be read, so the currency was not changed.');
+    }
+    const settled = { ...data, units: settle(data.units, data.profile) };
+    return changeCurrencyOf(settled, currency, { convert });
+  });

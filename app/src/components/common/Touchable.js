@@ -38,6 +38,11 @@ export function Touchable({ role = 'button', label, style, onPress, disabled, ..
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.target, minHeight: sizes.target, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
   pressed: { opacity: 0.6 },
 });

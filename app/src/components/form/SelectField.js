@@ -17,7 +17,7 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
       aria-label={label}
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
-      style={[inputText, Platform.OS === 'web' && inputFrame(error)]}
+      style={[inputText, Platform.OS === 'web' && [inputFrame(error), styles.browser]]}
       itemStyle={inputText}
     >
       {Object.entries(options).map(([key, title]) => (
@@ -29,7 +29,14 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
   return (
     <Field label={label} hint={hint} error={error}>
       {Platform.select({
-        web: picker,
+        web: (
+          <View>
+            {picker}
+            <View style={styles.arrow}>
+              <Icon path={mdiChevronDown} />
+            </View>
+          </View>
+        ),
         android: <View style={[inputFrame(error), styles.flush]}>{picker}</View>,
         // On iOS the picker is a tall wheel, so it stays folded until asked for.
         ios: (
@@ -52,6 +59,8 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  browser: { appearance: 'none', paddingRight: 40, textOverflow: 'ellipsis' },
+  arrow: { position: 'absolute', top: 12, right: 10, pointerEvents: 'none' },
   flush: { paddingLeft: 0, paddingRight: 0 },
   folded: { flexDirection: 'row', alignItems: 'center' },
   value: { flex: 1 },

@@ -1,0 +1,50 @@
+import { button, expect, openApp, test } from './support/app.js';
+
+/** Tabs until `control` has the focus, then presses `key`. */
+async function reach(page, control, key = 'Enter') {
+  await control.waitFor();
+  for (let tabs = 0; tabs < 60; tabs++) {
+    if (await control.evaluate((element) => element === document.activeElement)) break;
+    await page.keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+  await page.keyboard.press(key);
+}
+
+test('the keyboard alone leads from Welcome to the Horizon, and on to a logged session', async ({
+  page,
+}) => {
+  const role = (kind, name) => page.getByRole(kind, { name }).first();
+  await openApp(page);
+  await reach(page, button(page, 'Start'));
+  await reach(page, role('slider', 'Walking'), 'ArrowRight');
+  await reach(page, button(page, 'Next'));
+  await reach(page, button(page, 'Next'));
+  await reach(page, role('radio', 'Apartment'), 'Space');
+  await reach(page, button(page, 'Next'));
+  await reach(page, role('checkbox', 'Cats'), 'Space');
+  await reach(page, button(page, 'Next'));
+  await reach(page, role('textbox', 'budget'), '2');
+  await page.keyboard.type('000\n');
+  await reach(page, role('radio', 'First dog'), 'Space');
+  await reach(page, button(page, 'Save'));
+
+  await reach(page, role('button', /^Horizon for/));
+  await reach(page, button(page, 'Life change'));
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, 'Life change')).toBeFocused();
+  await reach(page, button(page, 'Next year'));
+  await expect(page.getByText('Year 1', { exact: true })).toBeVisible();
+
+  await reach(page, role('tab', 'My Dogs'), 'Space');
+  await reach(page, button(page, 'Add a dog'));
+  await reach(page, role('textbox', 'Name'), 'R');
+  await reach(page, page.getByLabel('Birth date'), '0');
+  await page.keyboard.type('5052025');
+  await reach(page, role('radio', 'Female'), 'Space');
+  await reach(page, button(page, 'Save'));
+  await reach(page, role('button', /^R .*streak/));
+  await reach(page, role('button', /^Quick log/));
+  await expect(role('button', /^Log again/)).toBeVisible();
+});
