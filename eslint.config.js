@@ -41,6 +41,7 @@ export default [
         ...globals.commonjs,
         process: 'readonly',
         requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
       },
     },
     settings: { react: { version: '19' } },

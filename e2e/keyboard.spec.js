@@ -17,10 +17,12 @@ test('the keyboard alone leads from Welcome to the Horizon, and on to a logged s
   const role = (kind, name) => page.getByRole(kind, { name }).first();
   await openApp(page);
   await reach(page, button(page, 'Start'));
+  await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
   await reach(page, role('slider', 'Walking'), 'ArrowRight');
   await reach(page, button(page, 'Next'));
   await reach(page, button(page, 'Next'));
-  await reach(page, role('radio', 'Apartment'), 'Space');
+  await reach(page, role('radio', 'Apartment'), 'ArrowDown');
+  await expect(role('radio', 'House, no yard')).toBeChecked();
   await reach(page, button(page, 'Next'));
   await reach(page, role('checkbox', 'Cats'), 'Space');
   await reach(page, button(page, 'Next'));
@@ -31,6 +33,7 @@ test('the keyboard alone leads from Welcome to the Horizon, and on to a logged s
 
   await reach(page, role('button', /^Horizon for/));
   await reach(page, button(page, 'Life change'));
+  await page.getByRole('dialog').waitFor();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(button(page, 'Life change')).toBeFocused();
@@ -39,6 +42,7 @@ test('the keyboard alone leads from Welcome to the Horizon, and on to a logged s
 
   await reach(page, role('tab', 'My Dogs'), 'Space');
   await reach(page, button(page, 'Add a dog'));
+  await page.getByRole('dialog').waitFor();
   await reach(page, role('textbox', 'Name'), 'R');
   await reach(page, page.getByLabel('Birth date'), '0');
   await page.keyboard.type('5052025');

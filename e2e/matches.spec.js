@@ -89,6 +89,11 @@ test('check 2: a high-energy breed fails on exercise for a free user who walks 2
   await checkScreen(page, 'breed-locked');
   await text(page, /not veterinary advice/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'breed-facts');
+
+  await button(page, 'Save Border Collie').click();
+  await tab(page, 'Matches').click();
+  await tab(page, 'Saved').click();
+  await expect(rowOf(page, 'Border Collie')).toContainText(/Score locked.*Deal-breakers: exercise/);
 });
 
 test('the Library lists mixes first, and finds a breed as people type it', async ({ page }) => {

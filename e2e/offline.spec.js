@@ -53,7 +53,7 @@ test('every feature of the device works with the network cut after launch', asyn
   await page.getByRole('button', { name: /^Quick log/ }).click();
   await tab(page, 'Calendar').click();
   await expect(text(page, '1 day trained')).toBeVisible();
-  await page.getByRole('button', { name: /How to teach it/ }).click();
+  await text(page, 'How to teach it').click();
   await expect(page.getByRole('heading', { name: 'How to teach it' })).toBeVisible();
   await button(page, 'Back').click();
 

@@ -39,6 +39,10 @@ test('check 1: a newcomer gets three unlocked matches with seven reasons each', 
   await checkScreen(page, 'matches-free');
   await text(page, '39 more breeds ranked for you').scrollIntoViewIfNeeded();
   await checkScreen(page, 'matches-locked');
+
+  // The finished wizard has left the browser's history.
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
 });
 
 test('a missing or bad answer gets its message, and Back and a relaunch keep the rest', async ({
@@ -87,6 +91,21 @@ test('the profile is edited from Settings, or left as it was', async ({ page }) 
   await button(page, 'Save').click();
   await expect(tab(page, 'Matches')).toHaveAttribute('aria-selected', 'true');
   await expect(text(page, /^120 min walking/)).toBeVisible();
+});
+
+test('someone sent from a Horizon returns to it, and the circles jump between steps', async ({
+  page,
+}) => {
+  await openApp(page, '/breeds/pug/horizon');
+  await button(page, 'Describe my week').click();
+  await button(page, 'Step 3 of 6: Home').click();
+  await choose(page, 'radio', 'Apartment');
+  await button(page, 'Step 5 of 6: Budget').click();
+  await button(page, '$2,000').click();
+  await next(page);
+  await choose(page, 'radio', 'First dog');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('status')).toContainText('Fits years 0–2');
 });
 
 test.describe('in Germany', () => {

@@ -4,7 +4,7 @@ import {
   sampleProfile,
   sampleSession,
 } from '../domain/testing/samples.js';
-import { button, checkScreen, expect, openApp, test, text } from './support/app.js';
+import { button, checkScreen, expect, openApp, tab, test, text } from './support/app.js';
 
 for (const [choice, budget] of [
   ['Convert the amounts', '£1,500 a year'],
@@ -27,6 +27,14 @@ for (const [choice, budget] of [
     await expect(text(page, budget)).toBeVisible();
   });
 }
+
+test('a dialog does not float over another tab after Back', async ({ page }) => {
+  await openApp(page, '/library');
+  await tab(page, 'Settings').click();
+  await button(page, 'Erase device data').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
 
 test('erasing asks first, and leaves only the subscription and other programs’ data', async ({
   page,

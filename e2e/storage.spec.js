@@ -1,5 +1,14 @@
 import { sampleDog, sampleExpense } from '../domain/testing/samples.js';
-import { button, checkScreen, expect, openApp, seedDevice, test, text } from './support/app.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  openApp,
+  seedDevice,
+  tab,
+  test,
+  text,
+} from './support/app.js';
 
 const EXPENSES = '/dogs/biscuit/expenses';
 const dogs = [sampleDog()];
@@ -21,6 +30,36 @@ test('two tabs keep and show each other’s entries', async ({ page, context }) 
   await button(other, 'Save').click();
   for (const each of [page, other])
     await expect(each.getByRole('button', { name: /^Food/ })).toHaveCount(2);
+});
+
+test('an amount typed before another tab changed the currency is refused', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, EXPENSES, { dogs });
+  await startExpense(page, '100');
+  const other = await context.newPage();
+  await openApp(other, '/settings');
+  await button(other, 'Change currency').click();
+  await other.getByRole('combobox', { name: 'Currency' }).selectOption('JPY');
+  await button(other, 'Change').click();
+  await expect(text(other, 'JPY · Japanese yen')).toHaveCount(1);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('no longer USD');
+});
+
+test('Back never drops typed text, however often it is pressed', async ({ page }) => {
+  await openApp(page, '/dogs', { dogs });
+  await page.getByRole('button', { name: /^Biscuit/ }).click();
+  await tab(page, 'Expenses').click();
+  await startExpense(page, '77');
+  for (let presses = 0; presses < 2; presses++) {
+    await page.evaluate(() => history.back());
+    await expect(button(page, 'Keep editing')).toBeVisible();
+    await expect(page).toHaveURL(EXPENSES);
+  }
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel('Amount (USD)')).toHaveValue('77');
 });
 
 test('a full store says so and keeps the form, which saves once there is room', async ({

@@ -70,7 +70,11 @@ export async function setNotificationChannelAsync(id) {
 
 export async function getPermissionsAsync() {
   const unasked = system.permission === 'undetermined';
-  return { status: unasked && isAndroid() ? 'denied' : system.permission };
+  return {
+    status: unasked && isAndroid() ? 'denied' : system.permission,
+    granted: system.permission === 'granted',
+    canAskAgain: unasked,
+  };
 }
 
 export async function requestPermissionsAsync() {

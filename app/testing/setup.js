@@ -1,12 +1,17 @@
 import { configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakeAsyncStorage'));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
 jest.mock('expo-notifications', () => require('./fakeExpoNotifications'));
+jest.mock('expo-secure-store', () => require('./fakeSecureStore'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

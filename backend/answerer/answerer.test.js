@@ -45,11 +45,13 @@ const ask = (text, fields) =>
     v.parse(askRequestSchema, { text, profile, dogRecord: bella, today: '2027-01-06', ...fields }),
   );
 
+const readLines = (name) =>
+  readFileSync(new URL(`fixtures/${name}`, import.meta.url), 'utf8')
+    .trim()
+    .split('\n');
+
 // Each line is a question, then a pattern that a relevant answer matches.
-const questions = readFileSync(new URL('fixtures/questions.txt', import.meta.url), 'utf8')
-  .trim()
-  .split('\n')
-  .map((line) => line.split(' => '));
+const questions = readLines('questions.txt').map((line) => line.split(' => '));
 
 test('everyday questions get a relevant answer, and no alarm', () => {
   const missed = questions.filter(([text, pattern]) => {
@@ -57,6 +59,14 @@ test('everyday questions get a relevant answer, and no alarm', () => {
     return answer.includes(CALL_A_VET) || !new RegExp(pattern, 'i').test(answer);
   });
   assert.deepEqual(missed, []);
+});
+
+test('of 120 owners’ questions, the emergencies and no others get the vet line', () => {
+  const wrong = readLines('owner-questions.txt').filter((line) => {
+    const [, kind, text] = /^(\w+): (.*)/.exec(line);
+    return ask(text).startsWith(CALL_A_VET) !== (kind === 'emergency');
+  });
+  assert.deepEqual(wrong, []);
 });
 
 test('the record and the profile give their own figures', () => {

@@ -1,6 +1,6 @@
 import { breedById } from '../../domain/data/breeds.js';
-import { formatWeight } from '../../domain/health/weight.js';
 import { assessDimension } from '../../domain/matching/assess.js';
+import { describeWeightRange } from '../../domain/matching/facts.js';
 import { costRange } from '../../domain/matching/needs.js';
 import { rankBreeds } from '../../domain/matching/rank.js';
 import { formatMoney } from '../../domain/money/currencies.js';
@@ -49,11 +49,10 @@ export const groomingNeed = ofBreed(
     `typically needs ${breed.groomHrsMonthLow} to ${breed.groomHrsMonthHigh} hours of grooming a month`,
 );
 
-export const typicalWeight = ofBreed((breed, { record }) => {
-  const unit = record?.weightUnit ?? 'kg';
-  const whole = (kilograms) => formatWeight(kilograms, unit).replace(/\.\d+/, '');
-  return `typically weighs ${whole(breed.weightKgLow)} to ${whole(breed.weightKgHigh)} as an adult`;
-});
+export const typicalWeight = ofBreed(
+  (breed, { record }) =>
+    `typically weighs ${describeWeightRange(breed, record?.weightUnit ?? 'kg')} as an adult`,
+);
 
 export const lifespan = ofBreed(
   (breed) => `typically lives ${breed.lifespanLow} to ${breed.lifespanHigh} years`,

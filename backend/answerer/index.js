@@ -39,9 +39,12 @@ const sentences = (parts) => parts.filter(Boolean).join(' ');
 function describeTopic(topic, subject) {
   const { facts = [], breedNotes = [], needsDog } = topic;
   const text = topic.text.replace(/your dog\b/i, (general) => subject.name ?? general);
+  // What holds for adults can harm a puppy, so its own advice comes first.
+  const isPuppy = subject.stage === 'puppy';
   return [
+    isPuppy && topic.puppy,
     sentences(facts.map((fact) => fact(subject))),
-    sentences([text, topic[subject.stage], healthNotes(subject, breedNotes)]),
+    sentences([text, !isPuppy && topic[subject.stage], healthNotes(subject, breedNotes)]),
     needsDog && !subject.record && CHOOSE_A_DOG,
   ];
 }

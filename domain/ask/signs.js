@@ -43,6 +43,7 @@ const SAFE_FOOD = `food|kibble|treat|biscuit|dinner|breakfast|meal|water|milk|ch
   sandwich|peanut|apple|banana|strawberry|blueberry|raspberry|blackberry|melon|watermelon|mango|
   pear|orange|carrot|broccoli|cucumber|pea|potato|tomato|popcorn|chips|fries|crisps|cracker|paper|
   tissue|cardboard|fly|bug|spider|moth|leaf|leaves`;
+const DRESSING = 'bandage|towel|gauze|dressing|cloth|rag|shirt|tshirt|kitchen_roll';
 const IN_LABOUR = `labour|labor|whelp|giving_birth|gave_birth|given_birth|contraction|pregnant|
   having_puppies|having_his_puppies|deliver|first_puppy|last_puppy|next_puppy|birth`;
 
@@ -249,7 +250,10 @@ export const SIGNS = [
       flap|chunk of_skin|of_flesh|missing,
       skin|ear|tail|lip .. hanging_off|torn_off|ripped_off|bitten_off|chopped|severed|cut_off,
       cut|wound|bite & deep|gaping, sliced|ripped|torn|tore|split|cut .. open,
-      sliced|slashed .. pad|paw|leg|ear|himself, bandage|towel .. soaked,
+      sliced|slashed .. pad|paw|leg|ear|himself,
+      ${DRESSING} ~ soaked|soaking|drenched|saturated|seeping,
+      cut|wound|nick|snagged|ripped|tore & ${DRESSING}|not_stop|red_everywhere|trail|stitches,
+      cut|ripped|tore|caught|snagged .. on .. glass|wire|metal|fence|blade|tin|knife|barbed,
       stitches|incision|wound|staples .. open|opened|burst|split|come_apart|came_apart|come_out|
         came_out|popped,
       intestine|insides|guts .. out|showing, prolapse`,

@@ -22,8 +22,13 @@ const ROOM_NEEDED = [
 
 const OWNERS = {
   none: { handles: 1, suited: 'suits a beginner', words: 'this is your first dog' },
-  some: { handles: 3, suited: 'needs some know-how', words: 'you have some experience' },
-  experienced: { handles: 6, suited: 'needs a skilled owner', words: 'you are experienced' },
+  some: {
+    handles: 3,
+    suited: 'needs some know-how',
+    words: 'you have some experience',
+    short: 'you have only a little',
+  },
+  experienced: { handles: 6, suited: 'needs real experience', words: 'you are experienced' },
 };
 const TRAINING = ['Hard to train', 'Strong-willed', 'Takes patience', 'Willing', 'Quick to learn'];
 
@@ -92,7 +97,7 @@ function experience(breed, profile) {
     Object.values(OWNERS).find(({ handles }) => difficulty <= handles)?.suited ?? 'tests any owner';
   return {
     score: lessPenalty(20 * over),
-    reason: `${temperament(breed)}: ${suited}, ${over > 0 ? 'but' : 'and'} ${owner.words}`,
+    reason: `${temperament(breed)}: ${suited}, ${over > 0 ? `but ${owner.short ?? owner.words}` : `and ${owner.words}`}`,
   };
 }
 

@@ -9,13 +9,17 @@ const SHEDDING = ['very little', 'lightly', 'steadily', 'heavily', 'very heavily
 // A converted range should not look more exact than its source.
 const roughly = (weight) => (weight > 40 ? 5 * Math.round(weight / 5) : Math.round(weight));
 
-/** Size and adult weight: "Small · 5–11 kg". */
-export function describeBuild({ size, weightKgLow, weightKgHigh }, weightUnit) {
+/** A breed's adult weight: "5–11 kg". */
+export function describeWeightRange({ weightKgLow, weightKgHigh }, weightUnit) {
   const [low, high] = [weightKgLow, weightKgHigh].map((kg) =>
     roughly(fromKilograms(kg, weightUnit)),
   );
-  return `${SIZES[size]} · ${low}–${high} ${weightUnit}`;
+  return `${low}–${high} ${weightUnit}`;
 }
+
+/** Size and adult weight: "Small · 5–11 kg". */
+export const describeBuild = (breed, weightUnit) =>
+  `${SIZES[breed.size]} · ${describeWeightRange(breed, weightUnit)}`;
 
 /** A breed's typical ranges as `{ label, text }`, by key. */
 export function describeRanges(breed, currency) {

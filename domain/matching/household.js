@@ -63,7 +63,7 @@ const MEMBERS = [
 
 const ADULTS_ONLY = {
   score: 100,
-  reason: 'Has only adults to suit, as you list no children, pets or allergy',
+  reason: 'Nobody to clash with: you list no children, pets or allergy',
 };
 
 /** The score and reason for whoever in the household the breed suits least. */

@@ -82,7 +82,7 @@ export const sessionSchema = v.object({
   result: field.oneOf(choices.SESSION_RESULTS, 'Choose how it went.'),
 });
 
-const WEIGHT_RANGE = 'Enter a weight from 0.5 to 120 kg (1.11 to 264.5 lb).';
+const WEIGHT_RANGE = 'Enter a weight from 0.5 to 120 kg (about 1 to 264 lb).';
 
 /** A vaccination, vet visit, medication or weighing. */
 export const healthEntrySchema = v.pipe(

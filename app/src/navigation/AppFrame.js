@@ -10,7 +10,7 @@ import { BottomBar, Sidebar } from './TabMenu';
 /** Surrounds the stack with the menu, so that it stays in place on inner screens too. */
 export function AppFrame({ state, navigation, firstTab, children }) {
   const isWide = useWindowDimensions().width >= sizes.wideScreen;
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
 
   const isAlone = PAGES.find(({ name }) => name === state.routes[state.index].name)?.alone;
   const tabsRoute = state.routes.find(({ name }) => name === 'Tabs');
@@ -22,7 +22,7 @@ export function AppFrame({ state, navigation, firstTab, children }) {
 
   return (
     <View style={[styles.frame, isWide && styles.wide, { paddingLeft: left, paddingRight: right }]}>
-      {!isAlone && isWide && <Sidebar {...menu} />}
+      {!isAlone && isWide && <Sidebar {...menu} topInset={top} />}
       <View role="main" style={[styles.main, !hasBottomBar && { paddingBottom: bottom }]}>
         {children}
         <DamageNotice />

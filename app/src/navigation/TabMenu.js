@@ -6,7 +6,7 @@ import { IconButton } from '../components/common/Button';
 import { Icon } from '../components/common/Icon';
 import { Row } from '../components/common/Layout';
 import { Logo } from '../components/common/Logo';
-import { Text } from '../components/common/Text';
+import { LIMITED_GROWTH, Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { colors, radius, sizes, space } from '../styles/theme';
 import { TABS } from './routes';
@@ -42,7 +42,7 @@ export function BottomBar({ bottomInset, ...props }) {
             <Text
               variant={isActive ? 'captionStrong' : 'caption'}
               color={colors.onOlive}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LIMITED_GROWTH}
               numberOfLines={1}
             >
               {title}
@@ -54,10 +54,13 @@ export function BottomBar({ bottomInset, ...props }) {
   );
 }
 
-export function Sidebar(props) {
+export function Sidebar({ topInset, ...props }) {
   const [isCollapsed, setIsCollapsed] = useState(false);
   return (
-    <View role="navigation" style={[styles.sidebar, isCollapsed && styles.collapsed]}>
+    <View
+      role="navigation"
+      style={[styles.sidebar, { paddingTop: topInset + space.md }, isCollapsed && styles.collapsed]}
+    >
       <Row gap="md" style={styles.brand}>
         <Logo size={48} />
         {!isCollapsed && (

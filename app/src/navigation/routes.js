@@ -5,6 +5,7 @@ import {
   mdiHeartOutline,
   mdiPaw,
 } from '@mdi/js';
+import { CommonActions } from '@react-navigation/native';
 
 export const TABS = [
   { name: 'Matches', title: 'Matches', path: 'matches', icon: mdiHeartOutline },
@@ -42,4 +43,11 @@ export const linking = {
 
 /** Shows a tab with nothing left to go back to, as after the welcome. */
 export const startOverAt = (navigation, tab) =>
-  navigation.reset({ routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }] });
+  navigation.dispatch((state) =>
+    // Keeping the stack's key makes the browser unwind its history too.
+    CommonActions.reset({
+      ...state,
+      index: 0,
+      routes: [{ name: 'Tabs', params: { screen: tab } }],
+    }),
+  );

@@ -65,7 +65,7 @@ export function BreedScreen({ navigation, route }) {
       </Column>
       {match ? (
         <>
-          <Row gap="md">
+          <Row wrap gap="md">
             <Button
               fill
               icon={mdiChartTimelineVariant}

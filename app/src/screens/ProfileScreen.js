@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button';
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { Column, Row } from '../components/common/Layout';
+import { Notice } from '../components/common/Notice';
 import { Page, pageWidth, Screen } from '../components/common/Screen';
 import { Heading, Text } from '../components/common/Text';
 import { StepCircles } from '../components/profile/StepCircles';
@@ -12,8 +13,13 @@ import { useAction } from '../hooks/useAction';
 import { startOverAt } from '../navigation/routes';
 import { useProfile, useProfileAnswers } from '../store/profile';
 import { colors, sizes, space } from '../styles/theme';
+import { showError } from '../utils/toast';
+
+// Someone sent here by one of these goes back to it; everyone else goes on to Matches.
+const NEEDING_PROFILE = ['Breed', 'Horizon', 'Compare'];
 
 const NAMES = STEPS.map(({ name }) => name);
+const stepIndexOf = (params) => (STEPS[params?.step - 1] ? params.step - 1 : 0);
 const firstStepWith = (errors) =>
   STEPS.findIndex(({ checks }) => checks.some((key) => errors[key]));
 
@@ -24,15 +30,24 @@ export function ProfileScreen({ navigation, route: { params } }) {
   const [showsErrors, setShowsErrors] = useState(Boolean(params?.unanswered));
   const [isDiscarding, setIsDiscarding] = useState(false);
 
-  const index = STEPS[params?.step - 1] ? params.step - 1 : 0;
+  const index = stepIndexOf(params);
   const { question, help, Body, checks } = STEPS[index];
   const isLast = index === STEPS.length - 1;
+
+  const routesBeneath = () => navigation.getState().routes.filter(({ name }) => name !== 'Profile');
+  const close = () => navigation.pop(navigation.getState().routes.length - routesBeneath().length);
+
+  function goToStep(stepIndex) {
+    setShowsErrors(false);
+    navigation.setParams({ step: stepIndex + 1 });
+  }
 
   const [finish, isSaving] = useAction(async () => {
     const { record, errors } = read();
     if (record) {
       await save(record);
-      startOverAt(navigation, 'Matches');
+      if (NEEDING_PROFILE.includes(routesBeneath().pop()?.name)) close();
+      else startOverAt(navigation, 'Matches');
     } else if (firstStepWith(errors) === index) setShowsErrors(true);
     else navigation.push('Profile', { step: firstStepWith(errors) + 1, unanswered: true });
   });
@@ -48,15 +63,17 @@ export function ProfileScreen({ navigation, route: { params } }) {
 
   function back() {
     const { routes } = navigation.getState();
-    const cameFromWizard = routes[routes.length - 2]?.name === 'Profile';
-    if (index > 0 && !cameFromWizard) navigation.setParams({ step: index });
+    const { name, params: before } = routes[routes.length - 2] ?? {};
+    const isStepBeneath = name === 'Profile' && stepIndexOf(before) === index - 1;
+    if (index > 0 && !isStepBeneath) goToStep(index - 1);
     else if (index === 0 && isEditing && isChanged) setIsDiscarding(true);
+    else if (index === 0) close();
     else navigation.goBack();
   }
 
   async function leaveUnsaved() {
     await discard();
-    navigation.goBack();
+    close();
   }
 
   return (
@@ -68,7 +85,7 @@ export function ProfileScreen({ navigation, route: { params } }) {
         isEditing &&
         !isLast && <Button small variant="plain" title="Save" busy={isSaving} onPress={finish} />
       }
-      pinned={<StepCircles names={NAMES} current={index} />}
+      pinned={<StepCircles names={NAMES} current={index} onSelect={goToStep} />}
     >
       <Page style={styles.body}>
         <Column gap="xs">
@@ -83,8 +100,18 @@ export function ProfileScreen({ navigation, route: { params } }) {
           errors={showsErrors ? errors : {}}
           onSubmit={next}
         />
+        {isEditing && isChanged && (
+          <Notice tone="neutral" message="You have changes that are not saved yet.">
+            <Button
+              small
+              variant="outline"
+              title="Undo changes"
+              onPress={() => discard().catch(showError)}
+            />
+          </Notice>
+        )}
       </Page>
-      <Row gap="md" style={[pageWidth, styles.footer]}>
+      <Row wrap gap="md" style={[pageWidth, styles.footer]}>
         <Button fill variant="outline" title={index === 0 ? 'Cancel' : 'Back'} onPress={back} />
         <Button fill title={isLast ? 'Save' : 'Next'} busy={isLast && isSaving} onPress={next} />
       </Row>

@@ -11,8 +11,6 @@ import { backUp, cancelBackup, fetchBackup, hasPendingBackup, restoreBackup } fr
 import { saveEntry } from './entries';
 import { eraseDeviceData, readOwnerData } from './ownerData';
 
-jest.mock('expo-secure-store', () => require('../../testing/fakeSecureStore'));
-
 const ANN = 'ann@example.com';
 const otherOwner = { dogs: [sampleDog()] };
 

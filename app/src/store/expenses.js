@@ -1,7 +1,8 @@
 import { saveEntry } from './entries';
-import { keepUnits } from './units';
+import { keepUnits, requireCurrency } from './units';
 
-export async function saveExpense(expense) {
+export async function saveExpense(expense, currency) {
+  requireCurrency(currency);
   await keepUnits();
   await saveEntry('expenses', expense);
 }

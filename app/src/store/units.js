@@ -1,6 +1,7 @@
 import { changeCurrencyOf } from '@dog-app/domain/money/changeCurrency';
 import { BASE_CURRENCY, currencies } from '@dog-app/domain/money/currencies';
 import { getLocales } from 'expo-localization';
+import { useState } from 'react';
 
 import { ownerDocuments } from './documents';
 import { replaceOwnerData } from './ownerData';
@@ -28,6 +29,15 @@ function settle(stored, storedProfile) {
 export const useUnits = () => settle(units.useValue(), profile.useValue());
 
 export const getUnits = () => settle(units.get(), profile.get());
+
+/** For a form, whose figures must not be relabelled while it is open. */
+export const useUnitsAtOpening = () => useState(getUnits)[0];
+
+/** Refuses an amount that was typed before another browser tab changed the currency. */
+export function requireCurrency(currency) {
+  if (getUnits().currency === currency) return;
+  throw new Error(`The currency is no longer ${currency}. Close this form and open it again.`);
+}
 
 /** Stores the units in use, with any `changes`, so that a new region cannot relabel stored amounts. */
 export const keepUnits = (changes) =>

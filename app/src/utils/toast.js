@@ -1,3 +1,4 @@
+import { Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const BRIEF_MS = 3000;
@@ -12,5 +13,8 @@ export const showToast = (message, action) =>
   });
 
 /** Errors that reach a screen carry a sentence for the user. */
-export const showError = ({ message }) =>
+export function showError({ message }) {
+  // Only on iOS does a toast rise above the keyboard.
+  if (Platform.OS === 'android') Keyboard.dismiss();
   Toast.show({ type: 'error', props: { message }, visibilityTime: LONG_MS });
+}

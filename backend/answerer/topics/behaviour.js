@@ -108,9 +108,10 @@ export const behaviourTopics = [
   },
   {
     title: 'Fear of the vet',
-    cues: `${AFRAID} of|at|the|going_to .. vet|vets|groomer, muzzle train, wear|need|use muzzle`,
+    cues: `${AFRAID} of|at|the|going_to .. vet|vets|groomer, hate|dread vet|vets|groomer,
+      muzzle train, wear|need|use muzzle`,
     text: 'Ask for short visits where nothing happens but treats, wait outside until your turn, and practise gentle handling at home. A basket muzzle, introduced slowly with food inside it, keeps everyone calm. Tell the vet beforehand, as they can make it easier.',
-    weight: 1.2,
+    weight: 1.5,
   },
   {
     title: 'Crate training',

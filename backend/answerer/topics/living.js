@@ -35,7 +35,7 @@ export const livingTopics = [
   {
     title: 'Eating too fast',
     cues: `eat|ate|gulp|wolf|inhale|scoff .. fast|quickly|quick|seconds, slow_feeder,
-      gulp|wolf|inhale food`,
+      gulp|wolf|inhale food|dinner|breakfast|meal|kibble`,
     text: 'Slow a fast eater with a slow-feeder bowl, a food toy or meals scattered on the grass. Split the food into smaller meals, and feed dogs apart.',
   },
   {
@@ -68,7 +68,7 @@ export const livingTopics = [
   {
     title: 'Grooming',
     cues: `groom|groomer|brush|comb|matted|matting|mats|knot|tangle|haircut|hair_cut|shave,
-      cut|trim|clip .. hair|fur|coat`,
+      cut|trim|clip .. hair|fur|coat, coat|fur|hair ~ matted|matting|mats|knot|tangle`,
     loose: 'coat|fur',
     facts: [breed.groomingNeed],
     text: 'Brush a short coat weekly, and a long or curly one daily, right down to the skin. Curly coats also need a clip every six to eight weeks. Leave tight mats to a groomer, and don’t shave a double coat. Keep it short and pay with treats.',
@@ -149,7 +149,8 @@ export const livingTopics = [
   },
   {
     title: 'Cats',
-    cues: 'cat|kitten',
+    cues: 'cat|kitten, introduce|meet|along|live|chase .. cat|kitten',
+    weight: 1.2,
     facts: [breed.withCats],
     text: 'Introduce a dog and a cat over weeks: swap bedding first, then let them look through a gate, with your dog on a leash and rewarded for calm. Never allow a chase. Give the cat high places, and food and litter out of the dog’s reach.',
   },

@@ -20,7 +20,9 @@ export const recordTopics = [
   {
     title: 'Vaccinations',
     list: 'vaccinations',
-    cues: `${JAB}, ${JAB} ~ due|next|last|overdue|when|date|need|schedule`,
+    cues: `${JAB}, ${JAB} ~ due|next|last|overdue|when|date|need|schedule,
+      date|due|booster|card|record & kennel_cough, had .. kennel_cough one`,
+    weight: 1.2,
     facts: [record.vaccinationFacts],
     text: 'Core vaccinations cover distemper, parvovirus and hepatitis. Rabies, leptospirosis and kennel cough depend on where you live. Some boosters are yearly and some every three years: your vet sets the schedule, and can catch up a late one.',
     puppy:

@@ -7,8 +7,6 @@ import { press, renderApp, type } from '../../../testing/renderApp';
 import { PASSWORD, resetServer, server } from '../../../testing/serverStandIn';
 import { readOwnerData } from '../../store/ownerData';
 
-jest.mock('expo-secure-store', () => require('../../../testing/fakeSecureStore'));
-
 const ANN = 'ann@example.com';
 
 async function signIn(password = PASSWORD) {

@@ -4,9 +4,10 @@ import { countCharacters } from '@dog-app/domain/text/characters';
 import { countOf } from '@dog-app/domain/text/words';
 import { mdiSend } from '@mdi/js';
 import { Platform, StyleSheet, View } from 'react-native';
-import Toast from 'react-native-toast-message';
 import * as v from 'valibot';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToastClearance } from '../../hooks/useToastClearance';
 import { useAccess } from '../../store/billing';
 import { colors, radius, sizes, space } from '../../styles/theme';
 import { IconButton } from '../common/Button';
@@ -14,6 +15,8 @@ import { Column, Row } from '../common/Layout';
 import { pageWidth } from '../common/Screen';
 import { Text } from '../common/Text';
 import { TextBox } from '../form/TextField';
+
+const USUAL_HEIGHT = 80;
 
 // A phone's box grows with its text by itself; a browser's has to be told.
 const growing = Platform.select({
@@ -29,9 +32,11 @@ function describeAllowance(remaining, isPaid) {
 
 export function Composer({ text, remaining, busy, onChange, onSend }) {
   const { isPaid } = useAccess();
+  useToastClearance(USUAL_HEIGHT);
   const { success, output, issues } = v.safeParse(questionTextSchema, text);
   const length = countCharacters(text.trim());
   const error = length > 0 && issues?.[0].message;
+  useAnnouncement(error);
   const canSend = success && !busy;
   const send = () => canSend && onSend(output);
 
@@ -63,8 +68,6 @@ export function Composer({ text, remaining, busy, onChange, onSend }) {
             value={text}
             error={error}
             onChange={onChange}
-            // A toast stands where Send does.
-            onFocus={() => Toast.hide()}
             onSubmitEditing={send}
             style={[styles.input, growing.style]}
           />

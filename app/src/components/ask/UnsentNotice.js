@@ -21,7 +21,7 @@ function Reason({ failure }) {
         tone="warning"
         icon={mdiCloudOffOutline}
         title="You’re offline"
-        message={`Or the server can’t be reached. ${KEPT} Send it again once you’re connected.`}
+        message={`The server can’t be reached. ${KEPT} Send it again once you’re connected.`}
       />
     );
   }

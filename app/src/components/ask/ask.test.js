@@ -10,8 +10,6 @@ import { PASSWORD, server } from '../../../testing/serverStandIn';
 import { signIn, signOut } from '../../store/account';
 import { askQuestion } from '../../store/questions';
 
-jest.mock('expo-secure-store', () => require('../../../testing/fakeSecureStore'));
-
 const owner = {
   profile: sampleProfile(),
   dogs: [sampleDog(), sampleDog({ id: 'rex', name: 'Rex' })],

@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   small: { minHeight: 44, paddingHorizontal: space.md, gap: space.xs },
-  fill: { flex: 1 },
+  // In a wrapping Row, buttons share the width until their words need a line each.
+  fill: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   title: { flexShrink: 1, textAlign: 'center' },
   iconButton: { alignItems: 'center', borderRadius: radius.control },
 });

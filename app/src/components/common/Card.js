@@ -33,5 +33,5 @@ export const cardFrame = {
 
 const styles = StyleSheet.create({
   padded: { padding: space.lg },
-  heading: { flexShrink: 1 },
+  heading: { flexShrink: 1, minWidth: 0 },
 });

@@ -2,20 +2,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { fonts } from '../../styles/fonts';
 import { colors } from '../../styles/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Table } from './Table';
 
-// A card's inner width on a 390-point phone, used until the real one is measured.
-const USUAL_WIDTH = 324;
-
 /** A drawing as wide as its parent. `children(width)` gives its SVG; `label` says what it shows. */
 export function ChartCanvas({ label, height, children }) {
-  const [width, setWidth] = useState(USUAL_WIDTH);
-  // A hidden screen measures 0.
-  const measure = ({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last);
+  const [width, measure] = useMeasuredWidth();
   return (
     <View
       accessible

@@ -34,7 +34,7 @@ export function ConfirmPanel({
       {message ? <Text centered>{message}</Text> : null}
       {children}
       {failure && <Notice tone="error" message={failure.message} />}
-      <Row gap="md" style={styles.buttons}>
+      <Row wrap gap="md" style={styles.buttons}>
         <Button fill variant="outline" title={cancelTitle} disabled={busy} onPress={onClose} />
         <Button
           fill

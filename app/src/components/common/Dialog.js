@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,8 +7,11 @@ import { colors, radius, sizes, space } from '../../styles/theme';
 /** A panel over the dimmed screen. Mount it to open it. Escape and Android's Back call `onClose`. */
 export function Dialog({ label, wide, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
+  // The browser's Back can change tabs beneath a dialog, which then waits with its own screen.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

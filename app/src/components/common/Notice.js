@@ -6,6 +6,7 @@ import {
 } from '@mdi/js';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -22,6 +23,7 @@ const ICONS = {
 /** A tinted banner. `children` go beneath the message, for buttons and further lines. */
 export function Notice({ tone = 'info', icon = ICONS[tone], title, message, children, ...props }) {
   const { color, tint } = tones[tone];
+  useAnnouncement(tone === 'error' && (title ?? message));
   return (
     <Row
       top

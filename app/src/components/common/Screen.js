@@ -1,12 +1,14 @@
 import { mdiArrowLeft } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, space } from '../../styles/theme';
+import { catchLostFocus, landingProps } from '../../utils/keyboard';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
-import { Heading, Text } from './Text';
+import { Heading, LIMITED_GROWTH, Text } from './Text';
 
 /** Centres content within the page's width. */
 export const pageWidth = { width: '100%', maxWidth: sizes.content, alignSelf: 'center' };
@@ -32,6 +34,13 @@ export function Page({ style, ...props }) {
 export function Screen({ title, subtitle, back, action, pinned, width, scroll = true, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const heading = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      const frame = requestAnimationFrame(() => catchLostFocus(heading.current));
+      return () => cancelAnimationFrame(frame);
+    }, []),
+  );
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
 
   return (
@@ -41,6 +50,8 @@ export function Screen({ title, subtitle, back, action, pinned, width, scroll = 
           {back && <IconButton icon={mdiArrowLeft} label="Back" onPress={goBack} />}
           <Column fill gap="none">
             <Heading
+              ref={heading}
+              {...landingProps}
               level={1}
               variant={back ? 'title' : 'page'}
               color={colors.olive}
@@ -48,7 +59,11 @@ export function Screen({ title, subtitle, back, action, pinned, width, scroll = 
             >
               {title}
             </Heading>
-            {subtitle ? <Text variant="smallStrong">{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text variant="smallStrong" maxFontSizeMultiplier={LIMITED_GROWTH}>
+                {subtitle}
+              </Text>
+            ) : null}
           </Column>
           {action}
         </Row>

@@ -2,10 +2,16 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { colors, type } from '../../styles/theme';
 
+/** How far the largest text setting enlarges titles and tight spots, which would else break mid-word. */
+export const LIMITED_GROWTH = 1.3;
+
 /** `variant` is a key of the theme's `type`, and `color` one of its `colors`. */
 export function Text({ variant = 'body', color = colors.text, muted, centered, style, ...props }) {
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        type[variant].fontSize >= type.title.fontSize ? LIMITED_GROWTH : undefined
+      }
       style={[
         variants[variant],
         { color: muted ? colors.supporting : color },

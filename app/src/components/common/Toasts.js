@@ -1,9 +1,10 @@
 import { mdiAlertCircleOutline, mdiCheckCircleOutline, mdiClose } from '@mdi/js';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useClearance } from '../../hooks/useToastClearance';
 import { colors, radius, shadow, sizes, space } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -12,7 +13,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 function ToastBody({ icon, color, message, action, hide }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
+  const marginBottom = useClearance(({ height }) => height);
 
   function act() {
     hide();
@@ -20,7 +22,7 @@ function ToastBody({ icon, color, message, action, hide }) {
   }
 
   return (
-    <Row role="alert" style={[styles.toast, { backgroundColor: color }]}>
+    <Row role="alert" style={[styles.toast, { backgroundColor: color, marginBottom }]}>
       <Icon path={icon} size={20} color={colors.onOlive} />
       <Text variant="small" color={colors.onOlive} style={styles.message}>
         {message}

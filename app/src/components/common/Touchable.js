@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { sizes } from '../../styles/theme';
 import { isSecondTap } from '../../utils/isSecondTap';
+import { keysFor } from '../../utils/keyboard';
 
 let lastPressedId = null;
 
@@ -17,20 +18,13 @@ export function Touchable({ role = 'button', label, style, onPress, disabled, ..
     if (!isStray) onPress();
   }
 
-  // react-native-web answers the space bar only on buttons.
-  function pressOnSpace(event) {
-    if (event.key !== ' ' || role === 'button' || disabled) return;
-    event.preventDefault();
-    onPress();
-  }
-
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={press}
-      onKeyDown={pressOnSpace}
+      onKeyDown={keysFor(role)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

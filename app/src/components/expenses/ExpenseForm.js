@@ -5,6 +5,7 @@ import { expenseSchema } from '@dog-app/domain/records/schemas';
 
 import { deleteEntry } from '../../store/entries';
 import { saveExpense } from '../../store/expenses';
+import { useUnitsAtOpening } from '../../store/units';
 import { showToast } from '../../utils/toast';
 import { amountField, choiceField, notesField, pastDayField } from '../form/fields';
 import { FormDialog } from '../form/FormDialog';
@@ -16,7 +17,8 @@ const fieldsFor = (currency) => [
   notesField('note', 'Note'),
 ];
 
-export function ExpenseForm({ expense, isNew, currency, onClose }) {
+export function ExpenseForm({ expense, isNew, onClose }) {
+  const { currency } = useUnitsAtOpening();
   return (
     <FormDialog
       title={isNew ? 'Add an expense' : 'Edit expense'}
@@ -31,7 +33,7 @@ export function ExpenseForm({ expense, isNew, currency, onClose }) {
         }
       }
       onSave={async (record) => {
-        await saveExpense(record);
+        await saveExpense(record, currency);
         showToast(`Saved ${formatMoney(record.amount, currency)}`);
       }}
       onClose={onClose}

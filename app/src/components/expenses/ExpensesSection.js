@@ -82,7 +82,7 @@ export function ExpensesSection({ dog }) {
           />
         )}
       />
-      {editing && <ExpenseForm {...editing} currency={currency} onClose={() => setEditing(null)} />}
+      {editing && <ExpenseForm {...editing} onClose={() => setEditing(null)} />}
     </>
   );
 }

@@ -1,12 +1,11 @@
 import { localDay, localNoon } from '@dog-app/domain/calendar/days';
 import { formatDay } from '@dog-app/domain/calendar/format';
 import { mdiClose } from '@mdi/js';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { colors } from '../../styles/theme';
 import { IconButton } from '../common/Button';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -16,8 +15,8 @@ import { inputFrame } from './Field';
 const MODES = {
   date: { toDate: localNoon, fromDate: localDay, show: formatDay, prompt: 'Choose a date' },
   time: {
-    // Any day without a clock change will do.
-    toDate: (time) => new Date(2001, 0, 15, ...time.split(':').map(Number)),
+    // A day with no clock change, in this year: Hermes gives past years today's offset.
+    toDate: (time) => new Date(new Date().getFullYear(), 0, 15, ...time.split(':').map(Number)),
     fromDate: (date) => format(date, 'HH:mm'),
     show: (time) => time,
     prompt: 'Choose a time',
@@ -26,24 +25,26 @@ const MODES = {
 
 /** The platform's picker for a `YYYY-MM-DD` date or an `HH:mm` time. */
 export function ClockInput({ mode, label, error, optional, value, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const [showsWheel, setShowsWheel] = useState(false);
   const { toDate, fromDate, show, prompt } = MODES[mode];
-  const isWheel = Platform.OS === 'ios';
   const shown = value ? show(value) : prompt;
+  const picker = {
+    mode,
+    value: value ? toDate(value) : new Date(),
+    onValueChange: (event, date) => onChange(fromDate(date)),
+  };
 
-  function toggle() {
+  function open() {
+    Keyboard.dismiss();
+    // As a component, Android's dialog would lose its selection whenever the form redraws.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // A wheel reports only movement, so what it first shows has to count as chosen.
-    if (isWheel && !value) onChange(fromDate(new Date()));
-    setIsOpen(!isOpen);
-  }
-
-  function choose(event, date) {
-    setIsOpen(isWheel);
-    onChange(fromDate(date));
+    if (!value) onChange(fromDate(picker.value));
+    setShowsWheel(!showsWheel);
   }
 
   function clear() {
-    setIsOpen(false);
+    setShowsWheel(false);
     onChange('');
   }
 
@@ -52,7 +53,7 @@ export function ClockInput({ mode, label, error, optional, value, onChange }) {
       <Row gap="xs">
         <Touchable
           label={`${label}: ${shown}`}
-          onPress={toggle}
+          onPress={open}
           style={[inputFrame(error), styles.value]}
         >
           <Text muted={!value}>{shown}</Text>
@@ -61,17 +62,7 @@ export function ClockInput({ mode, label, error, optional, value, onChange }) {
           <IconButton icon={mdiClose} label={`Clear ${label}`} onPress={clear} />
         ) : null}
       </Row>
-      {isOpen && (
-        <DateTimePicker
-          mode={mode}
-          display={isWheel ? 'spinner' : 'default'}
-          themeVariant="light"
-          accentColor={colors.olive}
-          value={value ? toDate(value) : new Date()}
-          onValueChange={choose}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      {showsWheel && <DateTimePicker {...picker} display="spinner" themeVariant="light" />}
     </>
   );
 }

@@ -1,9 +1,11 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radius, space, type } from '../../styles/theme';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 
 /** The label above an input, and its error or hint beneath. */
 export function Field({ label, hint, error, children }) {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {label ? (

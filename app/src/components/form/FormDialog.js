@@ -3,6 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useReloadWarning } from '../../hooks/useReloadWarning';
 import { colors, space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { ConfirmPanel } from '../common/ConfirmDialog';
@@ -37,7 +38,10 @@ export function FormDialog({ title, saveTitle = 'Save', deletion, onSave, onClos
 
   const leave = () => (form.isDirty ? setQuestion(DISCARD) : onClose());
   const keepEditing = () => setQuestion(null);
-  usePreventRemove(form.isDirty && !form.busy && !question, leave);
+  // Deleting may itself leave the screen.
+  const hasUnsaved = form.isDirty && !form.busy && (!question || question === DISCARD);
+  usePreventRemove(hasUnsaved, leave);
+  useReloadWarning(hasUnsaved);
 
   // Questions take the form's place, since iOS cannot close two stacked modals at once.
   return (
@@ -83,7 +87,7 @@ export function FormDialog({ title, saveTitle = 'Save', deletion, onSave, onClos
               Not saved yet: check the messages above.
             </Text>
           )}
-          <Row gap="md">
+          <Row wrap gap="md">
             <Button fill variant="outline" title="Cancel" onPress={leave} />
             <Button fill title={saveTitle} busy={form.busy} onPress={form.submit} />
           </Row>

@@ -1,7 +1,7 @@
 import { mdiChevronDown, mdiChevronUp } from '@mdi/js';
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -12,9 +12,16 @@ import { Field, inputFrame, inputText } from './Field';
 export function SelectField({ label, hint, error, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
 
+  function toggle() {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
   const picker = (
     <Picker
       aria-label={label}
+      // The phones' pickers forward only this one.
+      accessibilityLabel={label}
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
       style={[inputText, Platform.OS === 'web' && [inputFrame(error), styles.browser]]}
@@ -44,7 +51,7 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
             <Touchable
               label={`${label}: ${options[value]}`}
               aria-expanded={isOpen}
-              onPress={() => setIsOpen(!isOpen)}
+              onPress={toggle}
               style={[inputFrame(error), styles.folded]}
             >
               <Text style={styles.value}>{options[value]}</Text>

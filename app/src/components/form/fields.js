@@ -48,12 +48,12 @@ export const amountField = (name, label, { currency, ...options }) =>
     ...options,
   });
 
-/** How much more or less. `parse` reads the size. */
-export const changeField = (name, label, { parse, ...options }) =>
+/** How much more or less. `parse` reads the size, and `usually` is the direction of an empty field. */
+export const changeField = (name, label, { parse, usually, ...options }) =>
   builder(ChangeField, {
     show: (value) => ({
       text: value ? asText(Math.abs(value)) : '',
-      direction: value < 0 ? 'less' : 'more',
+      direction: value ? (value < 0 ? 'less' : 'more') : usually,
     }),
     read: ({ text, direction }) => parseChange(text, direction, parse),
   })(name, label, options);

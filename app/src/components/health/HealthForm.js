@@ -4,7 +4,7 @@ import { healthEntrySchema } from '@dog-app/domain/records/schemas';
 
 import { deleteEntry } from '../../store/entries';
 import { saveHealthEntry } from '../../store/health';
-import { useUnits } from '../../store/units';
+import { useUnitsAtOpening } from '../../store/units';
 import {
   choiceField,
   notesField,
@@ -48,7 +48,7 @@ const fieldsFor = (entry, unit) => [
 const withTitle = (entry) => (isWeight(entry) ? { ...entry, title: HEALTH_TYPES.weight } : entry);
 
 export function HealthForm({ entry, isNew, onSaved, onClose }) {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useUnitsAtOpening();
   return (
     <FormDialog
       title={isNew ? 'Add a health entry' : 'Edit health entry'}

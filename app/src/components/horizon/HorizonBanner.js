@@ -7,7 +7,7 @@ import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 
 /** The verdict with its fix, or what the fix would change while it is being previewed. */
-export function HorizonBanner({ projection, preview, currency, onTogglePreview }) {
+export function HorizonBanner({ projection, preview, spentOn, currency, onTogglePreview }) {
   const { fits, title, detail, fix, later } = describeHorizon(projection, currency);
 
   return (
@@ -17,6 +17,11 @@ export function HorizonBanner({ projection, preview, currency, onTogglePreview }
         title={preview ? `With this fix: ${describeHorizon(preview, currency).title}` : title}
         message={preview ? 'This is only a preview. Your profile has not changed.' : detail}
       >
+        {spentOn && (
+          <Text variant="small">
+            The cost is what you spend on {spentOn.name}, not the breed’s figure.
+          </Text>
+        )}
         {fix && <Text variant="smallStrong">{fix}.</Text>}
         {!preview &&
           later.map((sentence) => (

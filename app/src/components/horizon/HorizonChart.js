@@ -1,8 +1,9 @@
 import { FACTORS, formatFigure, PERIODS } from '@dog-app/domain/horizon/factors';
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { colors, radius, space } from '../../styles/theme';
 import { IconButton } from '../common/Button';
 import { ChartCanvas, ChartFrame } from '../common/ChartFrame';
@@ -31,15 +32,15 @@ const toTable = (years, currency) => ({
 
 /** Catches a tap anywhere on the plots, since one year's band is too narrow to be a button. */
 function YearTaps({ count, onSelect }) {
-  const width = useRef(0);
+  const [width, measure] = useMeasuredWidth();
   return (
     <View
       aria-hidden
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+      onLayout={measure}
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) =>
-        onSelect(yearBands(width.current, count).yearAt(nativeEvent.locationX))
+        onSelect(yearBands(width, count).yearAt(nativeEvent.locationX))
       }
     />
   );

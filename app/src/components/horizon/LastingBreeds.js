@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { BreedLink } from '../breed/BreedLink';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Layout';
-import { Heading } from '../common/Text';
+import { Heading, Text } from '../common/Text';
 
 export function LastingBreeds({ breedId, profile, lifeChanges }) {
   const navigation = useNavigation();
@@ -17,6 +17,9 @@ export function LastingBreeds({ breedId, profile, lifeChanges }) {
   return (
     <Column gap="sm">
       <Heading>Breeds that fit all 12 years</Heading>
+      <Text variant="small" muted>
+        With your life changes, at each breed’s typical cost.
+      </Text>
       {matches.length === 0 && (
         <EmptyState message="No other breed lasts all twelve years without a deal-breaker, so the fix matters more than the breed." />
       )}

@@ -8,6 +8,7 @@ import { mdiLightbulbOutline } from '@mdi/js';
 
 import { useToday } from '../../store/clock';
 import { deleteLifeChange, saveLifeChange } from '../../store/lifeChanges';
+import { useUnitsAtOpening } from '../../store/units';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { changeField, choiceField, selectField } from '../form/fields';
@@ -44,7 +45,7 @@ function Suggestion({ form, profile }) {
 }
 
 export function LifeChangeForm({ change, isNew, profile, onSaved, onClose }) {
-  const { currency } = profile;
+  const { currency } = useUnitsAtOpening();
   const fields = [
     choiceField('kind', 'What changes?', { options: LIFE_CHANGE_KINDS }),
     selectField('year', 'From year', {
@@ -52,12 +53,16 @@ export function LifeChangeForm({ change, isNew, profile, onSaved, onClose }) {
       read: parseDecimal,
       after: (form) => <Suggestion form={form} profile={profile} />,
     }),
-    changeField('walkDelta', 'Walking (min a day)', { parse: parseMinutes }),
+    changeField('walkDelta', 'Walking (min a day)', { parse: parseMinutes, usually: 'less' }),
     changeField('budgetDelta', `Budget (${currency} a year)`, {
       parse: (text) => parseAmount(text, currency),
+      usually: 'less',
     }),
-    changeField('groomDelta', 'Grooming (hours a month)', { parse: parseHours }),
-    changeField('hoursOutDelta', 'Time away (hours a weekday)', { parse: parseHours }),
+    changeField('groomDelta', 'Grooming (hours a month)', { parse: parseHours, usually: 'less' }),
+    changeField('hoursOutDelta', 'Time away (hours a weekday)', {
+      parse: parseHours,
+      usually: 'more',
+    }),
     selectField('newHomeType', 'New home', { options: { '': 'No change', ...HOME_TYPES } }),
   ];
 
@@ -67,7 +72,7 @@ export function LifeChangeForm({ change, isNew, profile, onSaved, onClose }) {
       fields={fields}
       schema={lifeChangeSchema}
       record={change}
-      onSave={(record) => saveLifeChange(record).then(onSaved)}
+      onSave={(record) => saveLifeChange(record, currency).then(onSaved)}
       onClose={onClose}
       deletion={
         !isNew && {

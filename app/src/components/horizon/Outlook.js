@@ -38,6 +38,7 @@ export function Outlook({ breed, profile, dogId, onChooseDog, onAddChange, onEdi
       <HorizonBanner
         projection={projection}
         preview={preview}
+        spentOn={basis?.dog}
         currency={currency}
         onTogglePreview={() => setPreviewed(preview ? null : lifeChanges)}
       />

@@ -24,7 +24,7 @@ export function DealBreakers({ match }) {
 /** A fit over the years is no cause for green while there is a deal-breaker today. */
 export function FitOverTime({ projection, match }) {
   const fits = projection.breakYear === null;
-  const toneOfFit = match && failingDimensions(match).length === 0 ? 'good' : 'neutral';
+  const toneOfFit = failingDimensions(match).length === 0 ? 'good' : 'neutral';
   return (
     <Badge
       tone={fits ? toneOfFit : 'warning'}

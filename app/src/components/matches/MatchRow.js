@@ -1,5 +1,6 @@
 import { projectHorizon } from '@dog-app/domain/horizon/project';
 import { describeBuild } from '@dog-app/domain/matching/facts';
+import { scoreBreed } from '@dog-app/domain/matching/score';
 import { describeTotal } from '@dog-app/domain/matching/verdict';
 import { mdiChartTimelineVariant, mdiLockOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
@@ -26,18 +27,21 @@ import { SwipeToMark } from './SwipeToMark';
 
 const RANKS_WITH_REASONS = 3;
 
-// Apart from the row, so that a life change redraws only this badge.
-function RowFit({ breed, match }) {
+// Apart from the row, so that a life change redraws only these. They are free on a locked row too.
+function RowBadges({ breed }) {
   const profile = useProfile();
   const lifeChanges = useLifeChanges();
   const { lastHorizonYear: lastYear } = useAccess();
+  const match = scoreBreed(breed, profile);
   return (
-    profile && (
+    <Row wrap gap="xs">
+      <DealBreakers match={match} />
       <FitOverTime
         match={match}
         projection={projectHorizon(breed, profile, lifeChanges, { lastYear })}
       />
-    )
+      <HealthFlag breed={breed} />
+    </Row>
   );
 }
 
@@ -84,11 +88,7 @@ export const MatchRow = memo(function MatchRow({ breed, rank, match, mark }) {
         {/* The whole card takes a tap; screen readers and the keyboard use the summary. */}
         <Pressable accessible={false} tabIndex={-1} onPress={open('Breed')} style={styles.body}>
           <Summary breed={breed} rank={rank} match={match} onPress={open('Breed')} />
-          <Row wrap gap="xs">
-            {match && <DealBreakers match={match} />}
-            <RowFit breed={breed} match={match} />
-            <HealthFlag breed={breed} />
-          </Row>
+          <RowBadges breed={breed} />
           {rank !== null && rank <= RANKS_WITH_REASONS && <Reasons match={match} />}
         </Pressable>
         <Row spread wrap gap="none" style={styles.actions}>

@@ -1,8 +1,8 @@
 import { localInstant } from '@dog-app/domain/reminders/wallClock';
 import { sampleDog, sampleReminder } from '@dog-app/domain/testing/samples';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { phone } from '../../../testing/fakeExpoNotifications';
 import { press, renderApp, type } from '../../../testing/renderApp';
@@ -32,9 +32,11 @@ async function addReminderAt(wallTime) {
   await type('Title', 'Ear drops');
   await press(/^Due time/);
   const picked = new Date(localInstant(wallTime));
-  await act(async () =>
-    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, picked),
-  );
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType(DateTimePicker).props;
+  await act(async () => picker.onValueChange({}, picked));
   await press('Save');
 }
 

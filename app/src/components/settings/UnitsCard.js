@@ -41,7 +41,7 @@ function CurrencyDialog({ from, onClose }) {
           <OptionRow
             role="radio"
             title="Convert the amounts"
-            description={`${becomes(convertMoney(EXAMPLE_AMOUNT, from, to))}, at approximate rates of ${RATES_DATE}.`}
+            description={`${becomes(convertMoney(EXAMPLE_AMOUNT, from, to))}, rounded, at approximate rates of ${RATES_DATE}.`}
             checked={convert}
             onPress={() => setConvert(true)}
           />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '../../styles/theme';
 import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { LIMITED_GROWTH, Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { RESULT_ICONS } from './icons';
 
@@ -28,7 +28,7 @@ export function CalendarDay({ date, marking, onPress }) {
           <Text
             variant={trained || isToday ? 'smallStrong' : 'small'}
             color={trained ? colors.onOlive : quiet}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={LIMITED_GROWTH}
             style={isToday && styles.today}
           >
             {date.day}

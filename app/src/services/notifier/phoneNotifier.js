@@ -50,9 +50,13 @@ export function createPhoneNotifier() {
 
   return {
     needsPermission: true,
-    permissionStatus: async () => (await Notifications.getPermissionsAsync()).status,
+    async permissionStatus() {
+      const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 reads "denied" before it has asked.
+      return !granted && canAskAgain ? 'undetermined' : status;
+    },
     async requestPermission() {
-      // Android 13 shows no prompt before a channel exists. It also reads "denied" until asked.
+      // Android 13 shows no prompt before a channel exists.
       await ensureChannel();
       return (await Notifications.requestPermissionsAsync()).status;
     },

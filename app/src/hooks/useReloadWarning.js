@@ -1,0 +1,2 @@
+/** A phone app cannot be reloaded. */
+export function useReloadWarning() {}
