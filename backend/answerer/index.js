@@ -1,7 +1,7 @@
 import { describeEmergency, readDanger } from '../../domain/ask/danger.js';
 import { NOT_VET_ADVICE } from '../../domain/ask/notices.js';
 import { createSpeller } from '../../domain/ask/spelling.js';
-import { splitWords, withoutName, wordSet } from '../../domain/ask/words.js';
+import { firstWord, splitWords, withoutName, wordSet } from '../../domain/ask/words.js';
 import { WORRYING_POINTS } from '../../domain/ask/worries.js';
 import { localDay } from '../../domain/calendar/days.js';
 import { healthNotes } from './breedFacts.js';
@@ -72,12 +72,13 @@ export function createAnswerer() {
 
   function paragraphsFor({ text, profile, dogRecord, today = localDay(new Date()) }) {
     const typed = splitWords(text);
-    const danger = readDanger(typed, dogRecord?.name);
+    const name = firstWord(dogRecord?.name);
+    const danger = readDanger(typed, name);
     const emergency = describeEmergency(danger);
     if (emergency.length > 0) return emergency;
     if (danger.askedAbout.length > 0) return describeHazards(danger.askedAbout);
 
-    const words = withoutName(typed, dogRecord?.name).map(mend);
+    const words = withoutName(typed, name).map(mend);
     const subject = readSubject({ words, profile, record: dogRecord, today });
     const found = search.findByCues(words);
     const isSure = found.length > 0 && !found[0].loose;

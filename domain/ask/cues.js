@@ -21,6 +21,13 @@ const DENIALS = wordSet('not no never without');
 const WITHIN_DENIAL = wordSet(`a an the any been being really actually sign signs of seem seems look
   looks to had have like`);
 
+const NONE = [];
+
+function append(lists, key, item) {
+  if (!lists.has(key)) lists.set(key, []);
+  lists.get(key).push(item);
+}
+
 /** Each cue of a comma-separated list, which may break lines after a comma or a bar. */
 const splitCues = (cues) =>
   cues
@@ -33,7 +40,7 @@ function compileChoices(text) {
   const tailsByWord = new Map();
   for (const choice of text.split('|')) {
     const [first, ...rest] = choice.split('_').map(inflect);
-    for (const word of first) tailsByWord.set(word, [...(tailsByWord.get(word) ?? []), rest]);
+    for (const word of first) append(tailsByWord, word, rest);
   }
   return tailsByWord;
 }
@@ -51,18 +58,20 @@ function findDenials(words) {
 }
 
 /** Matches `steps` from `index` on, at word `from`. Gives `{ end, denied }` or null. */
-function matchSteps(steps, index, { words, denials }, from) {
+function matchSteps(steps, index, text, from) {
+  const { words, denials } = text;
   if (index === steps.length) return { end: from, denied: false };
   const { choices, gap } = steps[index];
   const last = Math.min(words.length - 1, index === 0 ? from : from + MOST_SKIPPED);
   let spare = gap;
   for (let at = from; at <= last && spare >= 0; at += 1) {
-    for (const tail of choices.get(words[at]) ?? []) {
+    for (const tail of choices.get(words[at]) ?? NONE) {
       const rest =
         tail.every((forms, offset) => forms.includes(words[at + 1 + offset])) &&
-        matchSteps(steps, index + 1, { words, denials }, at + 1 + tail.length);
+        matchSteps(steps, index + 1, text, at + 1 + tail.length);
       // A denial that the cue itself names, as in "not breathing", denies nothing.
-      if (rest) return { ...rest, denied: rest.denied || denials[at] >= (index === 0 ? 0 : from) };
+      if (rest)
+        return { end: rest.end, denied: rest.denied || denials[at] >= (index === 0 ? 0 : from) };
     }
     if (!SMALL_WORDS.has(words[at])) spare -= 1;
   }
@@ -76,12 +85,22 @@ function matchSteps(steps, index, { words, denials }, from) {
 export function createCueFinder(labelledCues) {
   const compiled = new Map();
   const byFirstWord = new Map();
+  const choiceIdsByWord = new Map();
+
+  function compileOnce(text) {
+    if (!compiled.has(text)) {
+      const [id, choices] = [compiled.size, compileChoices(text)];
+      compiled.set(text, { id, choices });
+      for (const word of choices.keys()) append(choiceIdsByWord, word, id);
+    }
+    return compiled.get(text);
+  }
 
   function compileSteps(text) {
     return text.split(' .. ').flatMap((run) =>
-      run.split(' ').map((choices, at) => {
-        if (!compiled.has(choices)) compiled.set(choices, compileChoices(choices));
-        return { choices: compiled.get(choices), gap: at === 0 ? GAP : 0 };
+      run.split(' ').map((part, at) => {
+        const { id, choices } = compileOnce(part);
+        return { id, choices, gap: at === 0 ? GAP : 0 };
       }),
     );
   }
@@ -95,10 +114,8 @@ export function createCueFinder(labelledCues) {
     for (const cue of splitCues(cues)) {
       const [orders, ...conditions] = cue.split(' & ').map(compileOrders);
       for (const steps of orders) {
-        for (const word of steps[0].choices.keys()) {
-          if (!byFirstWord.has(word)) byFirstWord.set(word, []);
-          byFirstWord.get(word).push({ label, cue, steps, conditions });
-        }
+        const candidate = { label, cue, steps, conditions, lastId: steps[steps.length - 1].id };
+        for (const word of steps[0].choices.keys()) append(byFirstWord, word, candidate);
       }
     }
   }
@@ -108,26 +125,32 @@ export function createCueFinder(labelledCues) {
     for (const word of choices.split(/[|_]/)) vocabulary.add(word);
   }
 
+  // Marks the choices that the current text has a word of, which rules out most cues unread.
+  const isPresent = new Uint8Array(compiled.size);
+
   function find(words) {
+    isPresent.fill(0);
+    for (const word of words) for (const id of choiceIdsByWord.get(word) ?? NONE) isPresent[id] = 1;
+
     const text = { words, denials: findDenials(words) };
-    const checked = new Map();
     const isSaid = (steps) =>
-      words.some(
-        (word, at) =>
-          steps[0].choices.has(word) && matchSteps(steps, 0, text, at)?.denied === false,
-      );
+      steps.every(({ id }) => isPresent[id]) &&
+      words.some((_, at) => matchSteps(steps, 0, text, at)?.denied === false);
+    const checked = new Map();
     const holds = (orders) => {
       if (!checked.has(orders)) checked.set(orders, orders.some(isSaid));
       return checked.get(orders);
     };
 
     const matches = [];
-    words.forEach((word, start) => {
-      for (const { label, cue, steps, conditions } of byFirstWord.get(word) ?? []) {
-        const match = matchSteps(steps, 0, text, start);
-        if (match && conditions.every(holds)) matches.push({ label, cue, start, ...match });
+    for (let start = 0; start < words.length; start += 1) {
+      for (const candidate of byFirstWord.get(words[start]) ?? NONE) {
+        const match = isPresent[candidate.lastId] && matchSteps(candidate.steps, 0, text, start);
+        if (!match || !candidate.conditions.every(holds)) continue;
+        const { label, cue } = candidate;
+        matches.push({ label, cue, start, end: match.end, denied: match.denied });
       }
-    });
+    }
     return matches;
   }
 

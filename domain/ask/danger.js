@@ -4,12 +4,14 @@ import { ASKING, EXPOSURE, HAZARDS } from './hazards.js';
 import { CALL_A_VET } from './notices.js';
 import { POISON_ADVICE, SIGNS } from './signs.js';
 import { createSpeller } from './spelling.js';
-import { PAUSE, splitWords, STOP, withoutName } from './words.js';
+import { firstWord, PAUSE, splitWords, STOP, withoutName } from './words.js';
 import { ALARMING_POINTS, EVERYDAY_CAUSES, WORRIES, WORRY_ADVICE } from './worries.js';
 
 const MOST_WORDS_BETWEEN = 3;
 const MOST_WORDS_AFTER_A_FRAME = 6;
 const MOST_ADVICE = 2;
+
+const NO_DANGER = { worry: 0, signs: [], eaten: [], askedAbout: [] };
 
 let reader;
 
@@ -39,10 +41,10 @@ function createReader() {
   const mend = createSpeller(new Set([...dangers.vocabulary, ...harmless.vocabulary]));
   const signWords = new Set(SIGNS.flatMap(({ cues = '' }) => cues.split(/[^a-z]+/)));
 
-  return (typed, dogName) => {
+  return (typed, name) => {
     // A dog called Blue must not hide blue gums.
-    const isSafeToHide = !signWords.has(splitWords(dogName ?? '')[0]);
-    const words = (isSafeToHide ? withoutName(typed, dogName) : typed).map(mend);
+    const isSafeToHide = !signWords.has(name);
+    const words = (isSafeToHide ? withoutName(typed, name) : typed).map(mend);
     for (const { start, end } of harmless.find(words)) words.fill('', start, end);
     return { words, matches: dangers.find(words) };
   };
@@ -53,9 +55,10 @@ function createReader() {
  * poisons that the dog may have had, and `askedAbout` those that the owner only asks about.
  * `worry` is the sum of the points in worries.js.
  */
-export function readDanger(typed, dogName) {
+export function readDanger(typed, name) {
   reader ??= createReader();
-  const { words, matches } = reader(typed, dogName);
+  const { words, matches } = reader(typed, name);
+  if (matches.length === 0) return NO_DANGER;
   const said = (role) => matches.filter((match) => match.label.role === role && !match.denied);
   const says = (role) => said(role).length > 0;
 
@@ -125,4 +128,4 @@ export function describeEmergency({ signs, eaten, worry }, alarmingPoints = ALAR
 
 /** The vet line and first aid for `text`, as paragraphs; none when it describes no emergency. */
 export const emergencyAdvice = (text, dogName) =>
-  describeEmergency(readDanger(splitWords(text), dogName));
+  describeEmergency(readDanger(splitWords(text), firstWord(dogName)));

@@ -53,9 +53,10 @@ const PLAIN_FORMS = new Map(
 const TOKEN = /[a-z]+|\d+(?:[.,]\d+)?|[.?!\n]+|[,;:()]| [-–—] /g;
 
 function plainWords(token) {
-  if (/^[a-z]/.test(token)) return PLAIN_FORMS.get(token) ?? [token];
-  if (/^\d/.test(token)) return [NUMBER];
-  return [/^[.?!\n]/.test(token) ? STOP : PAUSE];
+  const first = token[0];
+  if (first >= 'a') return PLAIN_FORMS.get(token) ?? [token];
+  if (first >= '0' && first <= '9') return [NUMBER];
+  return ['.?!\n'.includes(first) ? STOP : PAUSE];
 }
 
 /** `text` as lower-case words without accents or apostrophes, with its pauses and stops. */
@@ -65,14 +66,18 @@ export function splitWords(text) {
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’‘`´]/g, '')
     .replace(/([a-z])\1{2,}/g, '$1$1');
-  return (plain.match(TOKEN) ?? []).flatMap(plainWords);
+  const words = [];
+  for (const token of plain.match(TOKEN) ?? []) words.push(...plainWords(token));
+  return words;
 }
+
+/** The first word of a dog's name, as `splitWords` gives it; undefined for no name. */
+export const firstWord = (dogName) => splitWords(dogName ?? '')[0];
 
 const BEFORE_A_THING = wordSet('a an the some my our of ate eaten drank chewed licked swallowed');
 
-/** `words` with "he" for the dog's name, so that a dog called Raisin is not taken for one. */
-export function withoutName(words, dogName) {
-  const [name] = splitWords(dogName ?? '');
+/** `words` with "he" for `name`, the first word of the dog's name, so that a dog called Raisin is not taken for one. */
+export function withoutName(words, name) {
   const isName = (word, at) =>
     (word === name || word === `${name}s`) && !BEFORE_A_THING.has(words[at - 1]);
   const first = name ? words.findIndex(isName) : -1;
