@@ -1,6 +1,6 @@
 import { breedById } from '@dog-app/domain/data/breeds';
 import { mdiPlus } from '@mdi/js';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { Button } from '../components/common/Button';
 import { MissingScreen } from '../components/common/MissingScreen';
@@ -16,9 +16,13 @@ export function HorizonScreen({ navigation, route: { params } }) {
   const profile = useProfile();
   const page = useRef(null);
   const [editing, setEditing] = useState(null);
+  const add = useCallback(
+    () => setEditing({ isNew: true, change: { id: newId(), kind: 'baby', year: 1 } }),
+    [],
+  );
+  const edit = useCallback((change) => setEditing({ change }), []);
+  const chooseDog = useCallback((dogId) => navigation.setParams({ dogId }), [navigation]);
   if (!breed) return <MissingScreen message="This breed is not in the library." />;
-
-  const add = () => setEditing({ isNew: true, change: { id: newId(), kind: 'baby', year: 1 } });
 
   return (
     <Screen
@@ -36,9 +40,9 @@ export function HorizonScreen({ navigation, route: { params } }) {
             breed={breed}
             profile={profile}
             dogId={params.dogId}
-            onChooseDog={(dogId) => navigation.setParams({ dogId })}
+            onChooseDog={chooseDog}
             onAddChange={add}
-            onEditChange={(change) => setEditing({ change })}
+            onEditChange={edit}
           />
         ) : (
           <ProfilePrompt message="The Horizon weighs a dog’s needs against your time and budget, so it needs your week first." />

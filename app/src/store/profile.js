@@ -52,7 +52,7 @@ export function useProfileAnswers() {
     async save(record) {
       await ownerDocuments.profile.update(() => record);
       await keepUnits();
-      await setDraft(null);
+      await storedDraft.update(() => null);
     },
   };
 }

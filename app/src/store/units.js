@@ -2,6 +2,7 @@ import { changeCurrencyOf } from '@dog-app/domain/money/changeCurrency';
 import { BASE_CURRENCY, currencies } from '@dog-app/domain/money/currencies';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { ownerDocuments } from './documents';
 import { replaceOwnerData } from './ownerData';
@@ -41,7 +42,10 @@ export function requireCurrency(currency) {
 
 /** Stores the units in use, with any `changes`, so that a new region cannot relabel stored amounts. */
 export const keepUnits = (changes) =>
-  units.update((stored) => ({ ...settle(stored, profile.get()), ...changes }));
+  units.update((stored) => {
+    const next = { ...settle(stored, profile.get()), ...changes };
+    return shallow(next, stored) ? stored : next;
+  });
 
 /** Changes the currency, and converts every stored amount if `convert`. */
 export const changeCurrency = (currency, { convert }) =>

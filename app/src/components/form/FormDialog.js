@@ -39,7 +39,7 @@ export function FormDialog({ title, saveTitle = 'Save', deletion, onSave, onClos
   const leave = () => (form.isDirty ? setQuestion(DISCARD) : onClose());
   const keepEditing = () => setQuestion(null);
   // Deleting may itself leave the screen.
-  const hasUnsaved = form.isDirty && !form.busy && (!question || question === DISCARD);
+  const hasUnsaved = form.isDirty && (!question || question === DISCARD);
   usePreventRemove(hasUnsaved, leave);
   useReloadWarning(hasUnsaved);
 

@@ -1,6 +1,6 @@
 import { readForm } from '@dog-app/domain/records/readForm';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useAction } from '../../hooks/useAction';
 
@@ -47,11 +47,12 @@ export function useRecordForm({ fields, schema, record, complete = (values) => v
     }
   }
 
+  const inputs = useWatch({ control: form.control });
   const { isDirty, errors } = form.formState;
   return {
     fields,
     control: form.control,
-    inputs: form.watch(),
+    inputs,
     isDirty,
     hasErrors: Object.keys(errors).length > 0,
     failure,

@@ -1,7 +1,7 @@
 import { suggestFix } from '@dog-app/domain/horizon/fix';
 import { projectHorizon } from '@dog-app/domain/horizon/project';
 import { scoreBreed } from '@dog-app/domain/matching/score';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { useCostBasis } from '../../hooks/useCostBasis';
 import { useAccess } from '../../store/billing';
@@ -17,7 +17,14 @@ import { LastingBreeds } from './LastingBreeds';
 import { LifeChanges } from './LifeChanges';
 
 /** One breed's years, as far as the tier shows them. */
-export function Outlook({ breed, profile, dogId, onChooseDog, onAddChange, onEditChange }) {
+export const Outlook = memo(function Outlook({
+  breed,
+  profile,
+  dogId,
+  onChooseDog,
+  onAddChange,
+  onEditChange,
+}) {
   const lifeChanges = useLifeChanges();
   const { isPaid, rebasedCost, lastHorizonYear: lastYear } = useAccess();
   const { isLoading, bases, basis } = useCostBasis(breed.id, dogId);
@@ -71,4 +78,4 @@ export function Outlook({ breed, profile, dogId, onChooseDog, onAddChange, onEdi
       <Disclaimer aboutBreeds />
     </>
   );
-}
+});
