@@ -1,11 +1,11 @@
-import { HARMLESS, IN_GENERAL, LONG_AGO, RIGHT_NOW, SUPPOSING } from './context.js';
 import { createCueFinder } from './cues.js';
-import { ASKING, EXPOSURE, HAZARDS } from './hazards.js';
+import { HARMLESS, IN_GENERAL, LONG_AGO, RIGHT_NOW, SUPPOSING } from './data/context.js';
+import { ASKING, EXPOSURE, HAZARDS } from './data/hazards.js';
+import { POISON_ADVICE, SIGNS } from './data/signs.js';
+import { ALARMING_POINTS, EVERYDAY_CAUSES, WORRIES, WORRY_ADVICE } from './data/worries.js';
 import { CALL_A_VET } from './notices.js';
-import { POISON_ADVICE, SIGNS } from './signs.js';
 import { createSpeller } from './spelling.js';
 import { firstWord, PAUSE, splitWords, STOP, withoutName } from './words.js';
-import { ALARMING_POINTS, EVERYDAY_CAUSES, WORRIES, WORRY_ADVICE } from './worries.js';
 
 const MOST_WORDS_BETWEEN = 3;
 const MOST_WORDS_AFTER_A_FRAME = 6;

@@ -1,4 +1,4 @@
-import { ORDINARY_WORDS } from './ordinaryWords.js';
+import { ORDINARY_WORDS } from './data/ordinaryWords.js';
 import { inflect } from './words.js';
 
 // Short words lie close together, so the shorter the word, the fewer kinds of slip are mended.

@@ -23,7 +23,8 @@ export const checksumOf = (bytes) =>
 /** Compresses the strings of `pieces` into one gzip file, yielding after each. */
 export function* gzipText(pieces) {
   const chunks = [];
-  const gzip = new Gzip({ mtime: 0 }, (chunk) => chunks.push(chunk));
+  // Higher levels take half as long again on a phone's engine, for little gain.
+  const gzip = new Gzip({ level: 3, mtime: 0 }, (chunk) => chunks.push(chunk));
   let unpacked = 0;
   for (const piece of pieces) {
     const bytes = strToU8(piece);

@@ -14,7 +14,7 @@ const entitlementSchema = v.object({
 });
 
 /** The Entitlement of someone who has never subscribed. */
-export const NO_ENTITLEMENT = { isPro: false, plan: null, expiresAt: null, isTrial: false };
+const NO_ENTITLEMENT = { isPro: false, plan: null, expiresAt: null, isTrial: false };
 
 /** Where the local `Billing` keeps its last purchase. */
 export const entitlementSlot = {

@@ -8,7 +8,7 @@ export const dayNumber = (day) =>
   Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / MS_PER_DAY;
 
 /** The day that is `number` days after 1970-01-01. */
-export const dayFromNumber = (number) => new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
+const dayFromNumber = (number) => new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
 
 /** The day `count` days after `day`; negative counts go back. */
 export const shiftDay = (day, count) => dayFromNumber(dayNumber(day) + count);

@@ -1,4 +1,5 @@
 import { breedById } from '../data/breeds.js';
+import { markOf } from './marks.js';
 import { scoreBreed } from './score.js';
 
 /** Whether a tier may see the breed's total and full breakdown, given `rankBreeds(profile)`. */
@@ -10,9 +11,14 @@ export const isUnlocked = (breedId, ranked, access) =>
  * mark }`; a locked one has neither rank nor match. `lockedRanks` are the places that 'all' withholds.
  */
 export function listMatches({ profile, ranked, marks, access, tab }) {
-  const markOf = (breedId) => marks.find((mark) => mark.breedId === breedId)?.state ?? null;
   const belongs = (mark) => (tab === 'all' ? mark !== 'dismissed' : mark === tab);
-  const toRow = (id, rank, match) => ({ id, breed: breedById(id), rank, match, mark: markOf(id) });
+  const toRow = (id, rank, match) => ({
+    id,
+    breed: breedById(id),
+    rank,
+    match,
+    mark: markOf(id, marks),
+  });
 
   // Cutting comes before hiding, so that dismissing one of the free three reveals no other.
   const shown = ranked.slice(0, access.rankedBreeds);

@@ -31,15 +31,11 @@ export const currencies = {
 /** The currency of breed costs, and of a profile that names none. */
 export const BASE_CURRENCY = 'USD';
 
-const unitsPerWhole = (code) => 10 ** currencies[code].decimals;
-
-/** `amount` as a whole count of the currency's smallest unit. */
-export const toMinorUnits = (amount, code = BASE_CURRENCY) =>
-  Math.round(amount * unitsPerWhole(code));
-
 /** `amount` rounded to the currency's smallest unit. */
-export const roundMoney = (amount, code = BASE_CURRENCY) =>
-  toMinorUnits(amount, code) / unitsPerWhole(code);
+export function roundMoney(amount, code = BASE_CURRENCY) {
+  const unitsPerWhole = 10 ** currencies[code].decimals;
+  return Math.round(amount * unitsPerWhole) / unitsPerWhole;
+}
 
 /** The sum of `amounts`, free of floating-point drift. Every supported currency counts in hundredths or wholes. */
 export const sumMoney = (amounts) =>

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 // what could be saved of a damaged value is still returned.
 
 /** The version that every stored value carries. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 /** Stores one value that `schema` describes; `empty` stands for a missing one. */
 export const valueCodec = (schema, empty = null) => ({

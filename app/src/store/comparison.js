@@ -1,3 +1,4 @@
+import { markOf } from '@dog-app/domain/matching/marks';
 import { id } from '@dog-app/domain/records/fields';
 import * as v from 'valibot';
 
@@ -10,9 +11,7 @@ const MOST_COMPARED = 3;
 const comparison = openDeviceDocument('comparison', v.array(id), []);
 
 const onlySaved = (breedIds, marks) =>
-  breedIds.filter((breedId) =>
-    marks.some((mark) => mark.breedId === breedId && mark.state === 'saved'),
-  );
+  breedIds.filter((breedId) => markOf(breedId, marks) === 'saved');
 
 /** The ids of the saved breeds in Compare, or undefined while they load. */
 export function useComparedBreeds() {

@@ -1,4 +1,4 @@
-import { PEE, POO } from '../../../domain/ask/synonyms.js';
+import { PEE, POO } from '../../../domain/ask/data/synonyms.js';
 
 const AFRAID = `scared|afraid|frightened|terrified|fear|fearful|nervous|anxious|anxiety|panic|
   hate|freak|petrified|stress|spooked|shake|tremble|hide`;

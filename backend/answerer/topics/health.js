@@ -1,4 +1,4 @@
-import { BELLY, DIARRHOEA, PEE, POO, VOMIT } from '../../../domain/ask/synonyms.js';
+import { BELLY, DIARRHOEA, PEE, POO, VOMIT } from '../../../domain/ask/data/synonyms.js';
 import { HEALTH_NOTES as NOTES } from '../../../domain/data/breedHealthNotes.js';
 import { anyMedicationFacts, neuteringFacts } from '../recordFacts.js';
 

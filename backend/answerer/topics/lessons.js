@@ -1,4 +1,4 @@
-import { PEE, POO } from '../../../domain/ask/synonyms.js';
+import { PEE, POO } from '../../../domain/ask/data/synonyms.js';
 import { everydaySkills, skills } from '../../../domain/data/skills.js';
 
 const TEACH = 'teach|train|learn|command|cue|trick|get_his_to|not_always|practise|practice|master';

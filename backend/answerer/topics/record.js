@@ -1,4 +1,4 @@
-import { MEDICINE } from '../../../domain/ask/synonyms.js';
+import { MEDICINE } from '../../../domain/ask/data/synonyms.js';
 import { skills } from '../../../domain/data/skills.js';
 import * as breed from '../breedFacts.js';
 import * as record from '../recordFacts.js';

@@ -1,4 +1,4 @@
-import { inflect, wordSet } from './words.js';
+import { inflect, wordSet } from '../words.js';
 
 /** Everyday words one slip away from a cue's word, which the speller must leave alone. */
 export const ORDINARY_WORDS = [

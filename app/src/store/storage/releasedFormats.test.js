@@ -1,0 +1,47 @@
+import { sampleOwner } from '@dog-app/domain/backup/fixtures/owner';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+
+import { disk, resetDisk } from '../../../testing/fakeAsyncStorage';
+import { useSyncState } from '../backup';
+import { useEntitlement } from '../billing';
+import { useComparedBreeds } from '../comparison';
+import { openStorage, readOwnerData } from '../ownerData';
+import { useProfileAnswers } from '../profile';
+import { useQuestions, useUnsentQuestion } from '../questions';
+import { useTimer } from '../training';
+// All that a device held after using every feature. A released fixture never changes.
+import format1 from './fixtures/format-1.json';
+
+function useDeviceValues() {
+  const sync = useSyncState();
+  return {
+    sync,
+    entitlement: useEntitlement(),
+    compared: useComparedBreeds(),
+    timer: useTimer('zoe'),
+    answers: useProfileAnswers().answers,
+    questions: useQuestions(sync?.userId),
+    unsent: useUnsentQuestion(sync?.userId),
+  };
+}
+
+test('a device of format 1 opens whole, and unchanged', async () => {
+  resetDisk(Object.entries(format1));
+  await openStorage();
+  expect(await readOwnerData()).toEqual({ data: sampleOwner, isWhole: true });
+
+  const { result } = renderHook(useDeviceValues);
+  await act(async () => {});
+  await waitFor(() =>
+    expect(result.current).toMatchObject({
+      sync: { status: 'idle', revision: expect.any(String) },
+      entitlement: { isPro: true, plan: 'yearly' },
+      compared: ['beagle'],
+      timer: { skillId: 'sit' },
+      answers: { walkMin: 65, budgetYear: '1500.50' },
+      questions: [{ text: 'How old is she?', state: 'answered' }],
+      unsent: { text: 'Can she eat carrots?' },
+    }),
+  );
+  expect(disk.written).toEqual([]);
+});
