@@ -35,6 +35,14 @@ export function parseDecimal(text, { units = [] } = {}) {
   return { value: Number(typed.sign + typed.digits.replace(',', '.')), unit: unit || undefined };
 }
 
+/** Reads minutes, with or without their unit. */
+export const parseMinutes = (text) =>
+  parseDecimal(text, { units: ['m', 'min', 'mins', 'minute', 'minutes'] });
+
+/** Reads hours, with or without their unit. */
+export const parseHours = (text) =>
+  parseDecimal(text, { units: ['h', 'hr', 'hrs', 'hour', 'hours'] });
+
 /**
  * Reads how much more or less, with `parse` for the size. A typed sign beats `direction`
  * ('more' or 'less'), which exists because some number pads have no minus. Empty means 0.

@@ -8,7 +8,7 @@ import { Icon } from '../components/common/Icon';
 import { Column, Row } from '../components/common/Layout';
 import { Logo } from '../components/common/Logo';
 import { Page } from '../components/common/Screen';
-import { Heading, Text } from '../components/common/Text';
+import { Described, Heading, Text } from '../components/common/Text';
 import { startOverAt } from '../navigation/routes';
 import { colors, radius, sizes, space } from '../styles/theme';
 
@@ -42,12 +42,7 @@ export function WelcomeScreen({ navigation }) {
               <View style={styles.icon}>
                 <Icon path={icon} />
               </View>
-              <Column fill gap="none">
-                <Text variant="bodyStrong">{title}</Text>
-                <Text variant="small" muted>
-                  {detail}
-                </Text>
-              </Column>
+              <Described strong title={title} description={detail} />
             </Row>
           ))}
         </Column>

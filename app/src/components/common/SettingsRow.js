@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, space } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { Described } from './Text';
 
 /** A divided row of a settings card. `action` is a small button; it drops below when space is short. */
 export function SettingsRow({ icon, title, description, action, children }) {
@@ -12,14 +12,7 @@ export function SettingsRow({ icon, title, description, action, children }) {
       <Row wrap style={styles.line}>
         <Row gap="md" style={styles.words}>
           <Icon path={icon} />
-          <Column fill gap="none">
-            <Text>{title}</Text>
-            {description ? (
-              <Text variant="small" muted>
-                {description}
-              </Text>
-            ) : null}
-          </Column>
+          <Described title={title} description={description} />
         </Row>
         {action}
       </Row>

@@ -1,6 +1,7 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { colors, type } from '../../styles/theme';
+import { Column } from './Layout';
 
 /** How far the largest text setting enlarges titles and tight spots, which would else break mid-word. */
 export const LIMITED_GROWTH = 1.3;
@@ -25,6 +26,20 @@ export function Text({ variant = 'body', color = colors.text, muted, centered, s
 
 export function Heading({ level = 2, variant = 'section', ...props }) {
   return <Text role="heading" aria-level={level} variant={variant} {...props} />;
+}
+
+/** A title over an optional description, taking the room left in a Row. */
+export function Described({ title, description, strong }) {
+  return (
+    <Column fill gap="none">
+      <Text variant={strong ? 'bodyStrong' : 'body'}>{title}</Text>
+      {description ? (
+        <Text variant="small" muted>
+          {description}
+        </Text>
+      ) : null}
+    </Column>
+  );
 }
 
 const variants = StyleSheet.create(type);

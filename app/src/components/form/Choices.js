@@ -9,8 +9,8 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '../../styles/theme';
 import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
-import { Text } from '../common/Text';
+import { Row } from '../common/Layout';
+import { Described, Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Field } from './Field';
 
@@ -48,14 +48,7 @@ export function OptionRow({ role, icon, title, description, checked, onPress }) 
       style={[styles.option, styles.row, checked && styles.chosen]}
     >
       {icon && <Icon path={icon} />}
-      <Column fill gap="none">
-        <Text variant={checked ? 'bodyStrong' : 'body'}>{title}</Text>
-        {description ? (
-          <Text variant="small" muted>
-            {description}
-          </Text>
-        ) : null}
-      </Column>
+      <Described title={title} description={description} strong={checked} />
       <Icon path={MARKS[role][Number(checked)]} size={22} />
     </Touchable>
   );

@@ -38,7 +38,7 @@ export const pastDayField = builder(DayField, {
 /** Any date, or none. */
 export const optionalDayField = builder(DayField, { optional: true, read: emptyAsNull });
 
-/** Pass `read` for units, such as `(text) => parseDecimal(text, { units: ['min'] })`. */
+/** Pass `read` to accept a unit, as `parseMinutes` does. */
 export const numberField = builder(TextField, { inputMode: 'decimal', read: parseDecimal });
 
 export const amountField = (name, label, { currency, ...options }) =>

@@ -3,7 +3,7 @@ import { describeChange, suggestChange } from '@dog-app/domain/horizon/lifeChang
 import { parseAmount } from '@dog-app/domain/money/parseAmount';
 import { HOME_TYPES, LIFE_CHANGE_KINDS } from '@dog-app/domain/records/choices';
 import { lifeChangeSchema } from '@dog-app/domain/records/schemas';
-import { parseDecimal } from '@dog-app/domain/text/typedNumber';
+import { parseDecimal, parseHours, parseMinutes } from '@dog-app/domain/text/typedNumber';
 import { mdiLightbulbOutline } from '@mdi/js';
 
 import { useToday } from '../../store/clock';
@@ -13,9 +13,6 @@ import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { changeField, choiceField, selectField } from '../form/fields';
 import { FormDialog } from '../form/FormDialog';
-
-const parseMinutes = (text) => parseDecimal(text, { units: ['m', 'min', 'mins', 'minutes'] });
-const parseHours = (text) => parseDecimal(text, { units: ['h', 'hr', 'hrs', 'hour', 'hours'] });
 
 const yearOptions = (today) =>
   Object.fromEntries(

@@ -2,7 +2,7 @@ import { formatDay } from '@dog-app/domain/calendar/format';
 import { skillName } from '@dog-app/domain/data/skills';
 import { SESSION_RESULTS } from '@dog-app/domain/records/choices';
 import { sessionSchema } from '@dog-app/domain/records/schemas';
-import { parseDecimal } from '@dog-app/domain/text/typedNumber';
+import { parseMinutes } from '@dog-app/domain/text/typedNumber';
 import { describeSession } from '@dog-app/domain/training/describe';
 import { findStanding, openStandings } from '@dog-app/domain/training/ladder';
 import { useState } from 'react';
@@ -13,8 +13,6 @@ import { Notice } from '../common/Notice';
 import { choiceField, numberField, pastDayField, selectField } from '../form/fields';
 import { FormDialog } from '../form/FormDialog';
 import { RESULT_ICONS } from './icons';
-
-const MINUTE_WORDS = ['m', 'min', 'mins', 'minute', 'minutes'];
 
 function sessionFields(ladder, { session, isTimed }) {
   const skillIds = [...openStandings(ladder).map(({ skill }) => skill.id), session.skillId];
@@ -37,7 +35,7 @@ function sessionFields(ladder, { session, isTimed }) {
       inputMode: 'numeric',
       selectTextOnFocus: true,
       hint: isTimed ? 'From the timer. Change it if the timer ran on.' : undefined,
-      read: (text) => parseDecimal(text, { units: MINUTE_WORDS }),
+      read: parseMinutes,
     }),
     choiceField('result', 'How did it go?', { options: SESSION_RESULTS, after: masteryTest }),
   ];
