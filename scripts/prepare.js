@@ -17,8 +17,9 @@ function removeLinkToTemporaryClone() {
   mkdirSync(place);
 }
 
-// After `npm ci` a build would only delay the tests.
-if (env.npm_command !== 'ci') await import('./build.js');
-
-const isPackingClone = root.includes('git-clone') && !env._PACOTE_NO_PREPARE_;
-if (isPackingClone) removeLinkToTemporaryClone();
+// After `npm ci` a build would only delay the tests. In a git install, npm runs this while it
+// fetches the clone's dependencies, maybe twice at once, and then again to pack: that run builds.
+if (env.npm_command !== 'ci' && !env._PACOTE_NO_PREPARE_) {
+  await import('./build.js');
+  if (root.includes('git-clone')) removeLinkToTemporaryClone();
+}
