@@ -45,7 +45,8 @@ test('erasing asks first, and leaves only the subscription and other programs’
     sessions: [sampleSession()],
     paid: true,
   };
-  await openApp(page, '/settings', data);
+  await openApp(page, '/matches', data);
+  await tab(page, 'Settings').click();
   await page.evaluate(() => localStorage.setItem('other', 'kept'));
   await button(page, 'Show data sources').click();
   await button(page, 'Erase device data').scrollIntoViewIfNeeded();

@@ -95,6 +95,13 @@ test('a damaged value is reported, and the rest opens', async ({ page }) => {
   await checkScreen(page, 'storage-damaged');
 });
 
+test('a damaged value outside the owner’s records is reported too', async ({ page }) => {
+  await seedDevice(page, { dogs });
+  await page.evaluate(() => localStorage.setItem('dog-breed-matching/purchases/entitlement', '?'));
+  await openApp(page, '/dogs');
+  await expect(text(page, /This affects your subscription/)).toBeVisible();
+});
+
 test('data from a newer version is left alone, with a message', async ({ page }) => {
   await seedDevice(page, { dogs });
   await page.evaluate(() =>

@@ -4,7 +4,13 @@ import { useEffect, useState } from 'react';
 import { entitlementDocument, ownerDocuments } from './documents';
 import { collectionOf } from './entries';
 import { watchOtherTabs } from './storage/otherTabs';
-import { exclusively, listDamagedSlots, removeSlots, swapOwnerSlots } from './storage/shelf';
+import {
+  exclusively,
+  isOwnerDataWhole,
+  listDamagedSlots,
+  removeSlots,
+  swapOwnerSlots,
+} from './storage/shelf';
 import { mirror, mirrorAgain, reportFailure, useMirror } from './storage/sources';
 
 // The owner's data as a whole: opening it, reading all of it, and replacing it.
@@ -39,7 +45,7 @@ async function gather() {
 
 /** Gives `{ data, isWhole }`: all of `ownerDataSchema`, and whether every value could be read. */
 export const readOwnerData = () =>
-  exclusively(async () => ({ data: await gather(), isWhole: listDamagedSlots().length === 0 }));
+  exclusively(async () => ({ data: await gather(), isWhole: isOwnerDataWhole() }));
 
 /** Replaces all of the owner's data with `change(current, damagedSlots)`, at once or not at all. */
 export const replaceOwnerData = (change) =>

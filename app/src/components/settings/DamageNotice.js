@@ -17,11 +17,13 @@ const WORDS = {
   sessions: 'training sessions',
   healthEntries: 'health entries',
   expenses: 'expenses',
+  entitlement: 'your subscription',
+  questions: 'your questions',
 };
 
 function describeSlot(name) {
   const [kind, , year] = name.split('/');
-  return year ? `${WORDS[kind]} from ${year}` : WORDS[kind];
+  return year ? `${WORDS[kind]} from ${year}` : (WORDS[kind] ?? 'the app’s own settings');
 }
 
 /** Reports stored values that could not be read, once per launch. */

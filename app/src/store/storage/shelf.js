@@ -113,10 +113,13 @@ async function removeKeys(shouldRemove) {
 export const removeSlots = (area, start = '') =>
   removeKeys((key) => key.startsWith(keyOf({ area, name: start }, generation)));
 
-const damagedOwnerValues = () =>
+// Another generation's keys may linger in `lastRead` after a restore in another tab.
+const damagedValues = () =>
   [...lastRead]
-    .filter(([key, { damaged }]) => damaged && generationOf(key) === generation)
+    .filter(([key, { slot, damaged }]) => damaged && key === keyOf(slot, generation))
     .map(([, read]) => read);
+
+const damagedOwnerValues = () => damagedValues().filter(({ slot }) => slot.area === 'owner');
 
 const removeOtherGenerations = () =>
   removeKeys((key) => OWNER_KEY.test(key) && generationOf(key) !== generation);
@@ -141,5 +144,7 @@ export async function swapOwnerSlots(pairs) {
   }
 }
 
-/** The names of the owner's slots that could not be read whole. */
-export const listDamagedSlots = () => damagedOwnerValues().map(({ slot }) => slot.name);
+/** The names of the slots that could not be read whole. */
+export const listDamagedSlots = () => damagedValues().map(({ slot }) => slot.name);
+
+export const isOwnerDataWhole = () => damagedOwnerValues().length === 0;
