@@ -8,7 +8,7 @@ import {
   mdiPencilOutline,
   mdiUndo,
 } from '@mdi/js';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { RatesNote } from '../components/breed/RatesNote';
 import { Badge } from '../components/common/Badge';
@@ -63,6 +63,8 @@ export function MatchesScreen({ navigation }) {
   const marks = useMarks();
   const access = useAccess();
   const [tab, setTab] = useState('all');
+  // One row nearly fills a phone, so the first frame draws only that.
+  const isFirstFrame = useDeferredValue(false, true);
 
   if (!profile) {
     return (
@@ -102,14 +104,14 @@ export function MatchesScreen({ navigation }) {
     >
       <EntryList
         key={tab}
-        rows={rows}
+        rows={isFirstFrame ? rows.slice(0, 1) : rows}
         renderRow={renderRow}
         initialNumToRender={3}
         header={headers[tab]}
         empty={<EmptyState {...WHEN_EMPTY[tab]} />}
         footer={
           <>
-            {lockedRanks.length > 0 && <LockedMatches ranks={lockedRanks} />}
+            {!isFirstFrame && lockedRanks.length > 0 && <LockedMatches ranks={lockedRanks} />}
             <RatesNote currency={profile.currency} />
           </>
         }
