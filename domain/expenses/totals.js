@@ -1,4 +1,5 @@
 import { sumMoney } from '../money/currencies.js';
+import { ascendingBy } from '../records/lists.js';
 
 /** What `expenses` add up to under each key that `keyOf` gives, as `[key, total]` pairs. */
 export function totalsBy(expenses, keyOf) {
@@ -17,6 +18,6 @@ export function spendingThisYear(expenses, today) {
   const inYear = expenses.filter((expense) => expense.date.startsWith(year));
   const categories = totalsBy(inYear, (expense) => expense.category)
     .map(([category, total]) => ({ category, total }))
-    .sort((a, b) => b.total - a.total || (a.category < b.category ? -1 : 1));
+    .sort((a, b) => b.total - a.total || ascendingBy('category')(a, b));
   return { year, total: sumMoney(categories.map(({ total }) => total)), categories };
 }

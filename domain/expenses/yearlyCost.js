@@ -1,4 +1,5 @@
 import { roundMoney, sumMoney } from '../money/currencies.js';
+import { ascendingBy } from '../records/lists.js';
 import { totalsBy } from './totals.js';
 
 /** Calendar months with expenses that are needed before spending replaces the breed's figure. */
@@ -21,7 +22,7 @@ export function yearlyCostFromExpenses(expenses, today) {
   const begun = totalsBy(expenses, (expense) => expense.date.slice(0, 7))
     .map(([month, total]) => ({ month, total }))
     .filter(({ month }) => month <= thisMonth)
-    .sort((a, b) => (a.month < b.month ? -1 : 1));
+    .sort(ascendingBy('month'));
 
   // An unfinished month would pull the average down, so it counts only while it is needed.
   const finished = begun.filter(({ month }) => month < thisMonth);

@@ -1,3 +1,4 @@
+import { ascendingBy } from '../records/lists.js';
 // Letter case and spacing are set aside, so that "rabies " is "Rabies".
 const titleKey = (title) => title.trim().toLowerCase().replace(/\s+/g, ' ');
 
@@ -15,9 +16,7 @@ export function outstandingDueDates(healthEntries) {
     const latest = latestByTitle.get(key);
     if (!latest || supersedes(entry, latest)) latestByTitle.set(key, entry);
   }
-  return [...latestByTitle.values()]
-    .filter((entry) => entry.nextDue)
-    .sort((a, b) => (a.nextDue < b.nextDue ? -1 : a.nextDue > b.nextDue ? 1 : 0));
+  return [...latestByTitle.values()].filter((entry) => entry.nextDue).sort(ascendingBy('nextDue'));
 }
 
 /** The id of the reminder for an entry's due date, so that it can have only one. */

@@ -1,4 +1,5 @@
 import { breedById } from '../data/breeds.js';
+import { ascendingBy } from '../records/lists.js';
 import { markOf } from './marks.js';
 import { scoreBreed } from './score.js';
 
@@ -34,7 +35,7 @@ export function listMatches({ profile, ranked, marks, access, tab }) {
     .filter(({ breedId, state }) => state === tab && !rows.some(({ id }) => id === breedId))
     .map(({ breedId }) => breedById(breedId))
     .filter(Boolean)
-    .sort((a, b) => (a.name < b.name ? -1 : 1))
+    .sort(ascendingBy('name'))
     .map((breed) => toRow(breed.id, null, access.isPaid ? scoreBreed(breed, profile) : null));
   return { rows: [...rows, ...others], lockedRanks: [] };
 }

@@ -1,4 +1,5 @@
 import { breeds } from '../data/breeds.js';
+import { ascendingBy } from '../records/lists.js';
 import { breedNeeds } from './needs.js';
 import { scoreBreed } from './score.js';
 
@@ -20,7 +21,7 @@ export function rankBreeds(profile) {
         b.match.total - a.match.total ||
         b.lowest - a.lowest ||
         a.walkDistance - b.walkDistance ||
-        (a.name < b.name ? -1 : 1),
+        ascendingBy('name')(a, b),
     )
     .map(({ match }) => match);
 }

@@ -1,12 +1,13 @@
 import MiniSearch from 'minisearch';
 
 import { breedById, breeds } from '../data/breeds.js';
+import { ascendingBy } from '../records/lists.js';
 
 // Longer than any name, and it bounds the cost of matching typos in pasted text.
 const LONGEST_QUERY = 80;
 const FILLER_WORDS = new Set(['dog', 'dogs', 'puppy', 'puppies']);
 
-const libraryOrder = [...breeds].sort((a, b) => b.isMix - a.isMix || (a.name < b.name ? -1 : 1));
+const libraryOrder = [...breeds].sort((a, b) => b.isMix - a.isMix || ascendingBy('name')(a, b));
 
 const toWords = (text) =>
   text

@@ -7,5 +7,8 @@ export const withRecord = (records, record) =>
 /** `records` without the one that has `id`. */
 export const withoutRecord = (records, id) => records.filter((record) => record.id !== id);
 
+/** Orders records by one text field, such as a name or a day. */
+export const ascendingBy = (key) => (a, b) => (a[key] < b[key] ? -1 : a[key] > b[key] ? 1 : 0);
+
 /** Orders dated records oldest first. Sorting is stable, so a day keeps its order of entry. */
-export const byDate = (a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0);
+export const byDate = ascendingBy('date');

@@ -1,8 +1,9 @@
+import { ascendingBy } from '../records/lists.js';
 /** Whether a reminder's time has come and it is not done. */
 export const isOverdue = (reminder, now) => !reminder.done && reminder.dueAt <= now;
 
 /** Orders reminders by their due time. */
-export const byDueTime = (a, b) => (a.dueAt < b.dueAt ? -1 : a.dueAt > b.dueAt ? 1 : 0);
+export const byDueTime = ascendingBy('dueAt');
 
 /** Reminders as they are listed: overdue, then upcoming, each by its time; then done, latest first. */
 export function orderReminders(reminders) {
