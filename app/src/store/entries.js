@@ -36,7 +36,9 @@ function createCollection(kind, dogId) {
     async changeYear(year, change) {
       assemble({ ...chunks, [year]: await changeSlot(entrySlot(kind, dogId, year), change) });
     },
-    publish: () => publish({ [id]: entries }),
+    publish() {
+      publish([[this, entries]]);
+    },
   };
 }
 

@@ -1,7 +1,7 @@
 import { valueCodec } from '@dog-app/domain/storage/codecs';
 
 import { changeSlot, exclusively, readSlot } from './shelf';
-import { loadSource, mirror, useMirror, useSource, valueOf } from './sources';
+import { loadSource, publish, useMirror, useSource, valueOf } from './sources';
 
 /** One stored value. `useValue` and `get` give undefined until it has loaded. */
 export function openDocument(slot) {
@@ -14,8 +14,8 @@ export function openDocument(slot) {
     /** Stores `change(current)`. Screens see the new value only once it is stored. */
     update: (change) =>
       exclusively(async () => {
-        await changeSlot(slot, change);
-        const [value] = await mirror([source]);
+        const value = await changeSlot(slot, change);
+        publish([[source, value]]);
         return value;
       }),
     subscribe: (listener) =>

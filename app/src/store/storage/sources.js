@@ -10,9 +10,11 @@ export const useMirror = create(() => ({ values: {}, damaged: [], failure: null 
 
 const mirrored = new Map();
 
-/** Shows new values, by source id, to the screens in one step. */
-export function publish(changed) {
+/** Shows `[source, value]` pairs to the screens in one step, and keeps those sources mirrored. */
+export function publish(pairs) {
   const { values, damaged } = useMirror.getState();
+  for (const [source] of pairs) mirrored.set(source.id, source);
+  const changed = Object.fromEntries(pairs.map(([{ id }, value]) => [id, value]));
   const nowDamaged = listDamagedSlots();
   useMirror.setState({
     values: { ...values, ...changed },
@@ -23,9 +25,7 @@ export function publish(changed) {
 /** Reads `sources` and publishes them. Call it from inside `exclusively`. */
 export async function mirror(sources) {
   const values = await Promise.all(sources.map((source) => source.read()));
-  sources.forEach((source) => mirrored.set(source.id, source));
-  publish(Object.fromEntries(sources.map(({ id }, index) => [id, values[index]])));
-  return values;
+  publish(sources.map((source, index) => [source, values[index]]));
 }
 
 export const mirrorAgain = () => mirror([...mirrored.values()]);
